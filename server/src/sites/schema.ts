@@ -1,4 +1,5 @@
 import type { Service, WeeklyHours } from '@drug-test-ordering/contract';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   doublePrecision,
@@ -7,6 +8,12 @@ import {
   pgTable,
   text,
 } from 'drizzle-orm/pg-core';
+
+/**
+ * A site on the plane that the index orders. Longitude runs from 0 to 360, so
+ * that the seam is at Greenwich and not among the Aleutians.
+ */
+export const sitePosition = sql`point(case when lng < 0 then lng + 360 else lng end, lat)`;
 
 export const sites = pgTable(
   'sites',
@@ -23,5 +30,5 @@ export const sites = pgTable(
     services: text().array().$type<Service[]>().notNull(),
     sample: boolean().notNull().default(false),
   },
-  table => [index().on(table.lat, table.lng)],
+  () => [index('sites_position_index').using('gist', sitePosition)],
 );
