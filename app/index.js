@@ -1,9 +1,7 @@
-/**
- * @format
- */
-
 import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
+import { name } from './app.json';
+import { App } from './src/app/App';
+import { startCrashReports } from './src/shared/device/crashReports';
 
-AppRegistry.registerComponent(appName, () => App);
+startCrashReports();
+AppRegistry.registerComponent(name, () => App);

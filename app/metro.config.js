@@ -1,11 +1,11 @@
+const { join } = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { readSettings } = require('./readSettings');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const root = join(__dirname, '..');
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  watchFolders: [join(root, 'node_modules'), join(root, 'contract')],
+  // Settings are inlined, so changing one must empty the cache.
+  cacheVersion: JSON.stringify(readSettings()),
+});
