@@ -1,6 +1,6 @@
 import type { Point } from './sites';
 
-const EARTH_RADIUS_MILES = 3958.7613;
+export const EARTH_RADIUS_MILES = 3958.7613;
 const radians = (degrees: number): number => (degrees * Math.PI) / 180;
 
 /** The haversine distance. */

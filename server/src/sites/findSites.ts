@@ -1,0 +1,56 @@
+import type {
+  Point,
+  Service,
+  SiteQuery,
+  SiteSearch,
+} from '@drug-test-ordering/contract';
+import { ApiError, invalidField } from '../core/ApiError';
+import type { Database } from '../db/database';
+import { nearestSites } from './nearestSites';
+import { ensureSamplesNear } from './sampleSites';
+import { findZip } from './zipCodes';
+
+const originOf = ({ zip, lat, lng }: SiteQuery): Point => {
+  if (zip === undefined) {
+    if (lat !== undefined && lng !== undefined) {
+      return { lat, lng };
+    }
+    if (lat === undefined && lng === undefined) {
+      throw invalidField('zip', 'Give a ZIP code, or lat and lng.');
+    }
+    throw invalidField(
+      lat === undefined ? 'lat' : 'lng',
+      'Give both lat and lng.',
+    );
+  }
+  if (lat !== undefined || lng !== undefined) {
+    throw invalidField('zip', 'Give a ZIP code or lat and lng, not both.');
+  }
+  const area = findZip(zip);
+  if (!area) {
+    throw new ApiError(
+      'not_found',
+      `ZIP code ${zip} was not found. Check it, or try one nearby.`,
+    );
+  }
+  return { lat: area.lat, lng: area.lng };
+};
+
+export const findSites = async (
+  db: Database,
+  query: SiteQuery,
+  { sandbox }: { sandbox: boolean },
+): Promise<SiteSearch> => {
+  const origin = originOf(query);
+  const services: Service[] = [
+    ...(query.kind ? [query.kind] : []),
+    ...(query.observed ? ['observed' as const] : []),
+  ];
+  if (sandbox) {
+    await ensureSamplesNear(db, origin);
+  }
+  return {
+    origin,
+    sites: await nearestSites(db, origin, { services, withSamples: sandbox }),
+  };
+};
