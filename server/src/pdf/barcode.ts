@@ -1,4 +1,4 @@
-import bwip from 'bwip-js';
+import bwip from 'bwip-js/node';
 import type { Box } from './boxes';
 
 const HEIGHT = 60;

@@ -1,5 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { openSync } from 'fontkit';
+import { create } from 'fontkit';
 import type { Font } from 'fontkit';
 
 const FILES = {
@@ -12,9 +13,11 @@ const opened: Partial<Record<Weight, Font>> = {};
 
 /** Parsed once and shared by all documents; each embeds only its own glyphs. */
 export const fontOf = (weight: Weight): Font =>
-  (opened[weight] ??= openSync(
-    createRequire(import.meta.url).resolve(
-      `@expo-google-fonts/inter/${FILES[weight]}`,
+  (opened[weight] ??= create(
+    readFileSync(
+      createRequire(import.meta.url).resolve(
+        `@expo-google-fonts/inter/${FILES[weight]}`,
+      ),
     ),
   ) as Font);
 

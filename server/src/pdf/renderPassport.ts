@@ -90,7 +90,7 @@ export const renderPassport = async (
       !isUnderPart40(order.mode, order.kind) &&
         notice(
           'warning',
-          'Coast Guard alcohol tests fall outside 49 CFR Part 40.',
+          'This Coast Guard alcohol test falls outside the rules of 49 CFR Part 40.',
         ),
       siteCard(order.site),
       partiesCard(order, parties),

@@ -23,10 +23,7 @@ export const renderSampleResult = async (
     orderNumber: order.number,
     date: reportedAt,
     body: [
-      notice(
-        'warning',
-        'SAMPLE. No test took place, and this is not a real result.',
-      ),
+      notice('warning', 'SAMPLE. Not a real test result.'),
       card(
         stack(
           1,
