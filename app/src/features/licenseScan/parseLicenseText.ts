@@ -1,8 +1,11 @@
-import {
-  STATE_CODES,
-  parseCalendarDate,
-  type StateCode,
-} from '@drug-test-ordering/contract';
+import type { StateCode } from '@drug-test-ordering/contract';
+import { readBirthDate } from './parser/birthDate';
+import { cleanLines } from './parser/cleanLines';
+import { isLicense } from './parser/isLicense';
+import { readName } from './parser/name';
+import { readNumber } from './parser/number';
+import { familyInitialIn } from './parser/numberFormats';
+import { readState } from './parser/state';
 
 export type LicenseFields = {
   fullName: string | null;
@@ -11,18 +14,19 @@ export type LicenseFields = {
   licenseNumber: string | null;
 };
 
-/** Reads the labelled fields of a US driver license; null for what is unsure. */
+/**
+ * Reads the front of a US driver license from recognised lines in reading
+ * order. A blank is better than a wrong value, so a field in doubt is null.
+ */
 export const parseLicenseText = (lines: string[]): LicenseFields => {
-  const text = lines.join('\n').slice(0, 4000).toUpperCase();
-  const read = (pattern: RegExp): string | undefined =>
-    text.includes('LICENSE') ? pattern.exec(text)?.[1] : undefined;
-  const family = read(/^(?:1\.?|LN) ?([A-Z][A-Z' -]+)$/m);
-  const given = read(/^(?:2\.?|FN) ?([A-Z][A-Z' -]+)$/m);
-  const state = read(/\b([A-Z]{2}) \d{5}\b/);
-  return {
-    fullName: family && given ? `${given} ${family}` : null,
-    dateOfBirth: parseCalendarDate(read(/D[O0]B:? ?([\d/-]{10})/) ?? ''),
-    licenseState: STATE_CODES.find(code => code === state) ?? null,
-    licenseNumber: read(/\bDLN?:? ([A-Z]{0,3}\d{6,14})\b/) ?? null,
-  };
+  const cleaned = cleanLines(lines);
+  const card = isLicense(cleaned) ? cleaned : [];
+  const licenseState = readState(card);
+  const dateOfBirth = readBirthDate(card);
+  const licenseNumber = readNumber(card, licenseState, dateOfBirth);
+  const fullName = readName(card, {
+    state: licenseState,
+    familyInitial: familyInitialIn(licenseNumber, licenseState),
+  });
+  return { fullName, dateOfBirth, licenseState, licenseNumber };
 };

@@ -1,0 +1,29 @@
+// Far more than a card holds; the caps keep every later pattern quick.
+const MAX_LINES = 150;
+const MAX_LINE_LENGTH = 160;
+
+// Multilingual recognisers return Cyrillic and Greek twins of Latin letters.
+const FOREIGN_TWINS = 'АВЕКМНОРСТХУЗаеорсхуΑΒΕΖΗΙΚΜΝΟΡΤΥΧ';
+const LATIN_TWINS = 'ABEKMHOPCTXY3aeopcxyABEZHIKMNOPTYX';
+
+const cleanLine = (line: string): string =>
+  line
+    .slice(0, MAX_LINE_LENGTH)
+    .replace(/[‘’`´′]/g, "'")
+    .normalize('NFKC')
+    .replace(
+      /[\u0370-\u04FF]/g,
+      letter => LATIN_TWINS[FOREIGN_TWINS.indexOf(letter)] ?? '?',
+    )
+    .replace(/[\u2010-\u2015]/g, '-')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .slice(0, MAX_LINE_LENGTH);
+
+export const cleanLines = (lines: string[]): string[] =>
+  lines
+    .slice(0, MAX_LINES)
+    .flatMap(line => line.split('\n', MAX_LINES))
+    .slice(0, MAX_LINES)
+    .map(cleanLine)
+    .filter(Boolean);

@@ -1,0 +1,97 @@
+import type { StateCode } from '@drug-test-ordering/contract';
+import { isGivenName } from './givenNames';
+import type { NameRow } from './nameRows';
+import { tally } from './ranking';
+
+export type NameHints = {
+  state: StateCode | null;
+  familyInitial: string | undefined;
+};
+
+export type NameParts = { given: string[]; family: string[]; suffix?: string };
+
+// How states print an unlabelled name, on current or previous designs. The
+// rest put the family name on one line and the given names on the next.
+const GIVEN_ABOVE_FAMILY = /AL|FL|GA/;
+const GIVEN_THEN_FAMILY_ON_ONE_LINE =
+  /AK|AL|AZ|CO|DC|FL|IL|IN|ME|MI|MN|MT|NC|ND|NE|NH|OH|PA|RI|UT|VT|WI|WY/;
+const COMMA_BETWEEN_GIVEN_NAMES = /NY|VA|WV/;
+
+const PARTICLE = /^(?:DE|DEL|DELA|LA|LAS|LOS|VAN|VON|DER|DEN|ST|MC|DI|DA|DU)$/;
+
+const withoutCommas = (words: string[]): string[] =>
+  words.filter(word => word !== ',');
+
+const isInitial = (word: string | undefined): boolean => word?.length === 1;
+
+export const fromTwoRows = (family: NameRow, given: NameRow): NameParts => ({
+  given: withoutCommas(given.words),
+  family: withoutCommas(family.words),
+  suffix: given.suffix ?? family.suffix,
+});
+
+/** Above zero for a row that reads like given names, below for a family name. */
+const givenness = ({ words }: NameRow, { familyInitial }: NameHints): number =>
+  tally(
+    [isGivenName(words[0]), 2],
+    [words.length > 1 && isGivenName(words.at(-1)), 1],
+    [words.at(-1) === ',', -4],
+    [words.at(-1) !== ',' && words.length > 1 && isInitial(words.at(-1)), 3],
+    [PARTICLE.test(words[0] ?? ''), -2],
+    [familyInitial !== undefined && words[0]?.[0] === familyInitial, -3],
+  );
+
+export const fromUnlabelledRows = (
+  upper: NameRow,
+  lower: NameRow,
+  hints: NameHints,
+): NameParts | undefined => {
+  const usualOrder = GIVEN_ABOVE_FAMILY.test(hints.state ?? '') ? -1 : 2.5;
+  const familyAbove =
+    givenness(lower, hints) - givenness(upper, hints) + usualOrder;
+  if (Math.abs(familyAbove) < 1) {
+    return undefined;
+  }
+  return familyAbove > 0
+    ? fromTwoRows(upper, lower)
+    : fromTwoRows(lower, upper);
+};
+
+/** A whole name on one row; undefined if the row may be only half of one. */
+export const fromOneRow = (
+  { words: printed, suffix }: NameRow,
+  { state, familyInitial }: NameHints,
+): NameParts | undefined => {
+  const words =
+    printed.at(-1) === ',' && suffix ? printed.slice(0, -1) : printed;
+  const comma = words.indexOf(',');
+  if (comma > 0) {
+    const family = words.slice(0, comma);
+    const given = withoutCommas(words.slice(comma));
+    const onlyGiven =
+      given.every(isInitial) ||
+      (COMMA_BETWEEN_GIVEN_NAMES.test(state ?? '') &&
+        (given.length < 2 || isGivenName(family[0])));
+    return onlyGiven ? undefined : { given, family, suffix };
+  }
+  const [first = '', ...rest] = words;
+  const last = rest.at(-1);
+  if (!last || isInitial(last) || PARTICLE.test(first)) {
+    return undefined;
+  }
+  const wholeness = tally(
+    [GIVEN_THEN_FAMILY_ON_ONE_LINE.test(state ?? ''), 2],
+    [rest.length > 1, 1],
+    [isInitial(rest[0]), 2],
+    [isGivenName(first), 1],
+    [isGivenName(last), -2],
+    [
+      familyInitial !== undefined &&
+        rest.some(word => word[0] === familyInitial),
+      2,
+    ],
+  );
+  return wholeness >= 3
+    ? { given: words.slice(0, -1), family: [last], suffix }
+    : undefined;
+};
