@@ -1,0 +1,20 @@
+import { writeFileSync } from 'node:fs';
+import { pathToFileURL } from 'node:url';
+import { render, screen } from '@testing-library/react-native';
+import { phone } from '../../../test/phone';
+import { PdfView } from './PdfView';
+
+test.each([
+  ['%PDF-1.7', { shown: true, errors: 0 }],
+  ['<html>Hotel Wi-Fi sign-in', { shown: false, errors: 1 }],
+])('a file of %s gives %j', (content, expected) => {
+  const path = `${phone.folders.cache}/a.pdf`;
+  writeFileSync(path, content);
+  const onError = jest.fn();
+  const file = { uri: pathToFileURL(path).href };
+  render(<PdfView file={file} label="Passport" onError={onError} />);
+  expect({
+    shown: screen.queryByTestId('pdf') !== null,
+    errors: onError.mock.calls.length,
+  }).toEqual(expected);
+});

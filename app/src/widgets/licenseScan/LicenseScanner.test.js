@@ -1,0 +1,138 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
+import {
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { phone } from '../../../test/phone';
+import licenseScan from '../../features/licenseScan/strings.json';
+import {
+  LICENSE_PHOTO_FOLDER,
+  sweepLicensePhotos,
+} from '../../features/licenseScan/sweepLicensePhotos';
+import common from '../../shared/strings.json';
+import { LicenseScanner } from './LicenseScanner';
+
+const CARD = [
+  'ILLINOIS',
+  'DRIVER LICENSE',
+  '4d DLN S12345678901',
+  '3 DOB 03/07/1985',
+  '1 SAMPLE',
+  '2 JORDAN LEE',
+  '8 100 MAIN ST',
+  'CHICAGO, IL 60601',
+];
+const FIELDS = {
+  fullName: 'JORDAN LEE SAMPLE',
+  dateOfBirth: '1985-03-07',
+  licenseState: 'IL',
+  licenseNumber: 'S12345678901',
+};
+
+beforeAll(() =>
+  i18next
+    .use(initReactI18next)
+    .init({ lng: 'en', resources: { en: { common, licenseScan } } }),
+);
+
+const open = () => {
+  const calls = { onScanned: jest.fn(), onClose: jest.fn() };
+  render(<LicenseScanner {...calls} />);
+  return calls;
+};
+const press = async name => {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+};
+const expectNoImage = () => {
+  expect(phone.files()).toEqual([]);
+  expect(phone.camera.undisposed).toBe(0);
+};
+
+test.each([0, -8, 12])(
+  'a card tilted %d° gives its four fields and leaves no image',
+  async tiltDegrees => {
+    phone.camera.sees(CARD, { tiltDegrees });
+    const { onScanned } = open();
+    await press('Take the photo');
+    await waitFor(() => expect(onScanned).toHaveBeenCalledWith(FIELDS));
+    expectNoImage();
+    expect(phone.camera.prompts).toBe(1);
+  },
+);
+
+test.each(['capture', 'decode', 'save', 'recognize'])(
+  'a failure to %s leaves no image, and a retry works',
+  async step => {
+    phone.camera.sees(CARD);
+    phone.camera.failsAt = step;
+    const { onScanned } = open();
+    await press('Take the photo');
+    await screen.findByText(licenseScan.failed);
+    expectNoImage();
+    expect(phone.crashes).toHaveLength(1);
+
+    phone.camera.failsAt = null;
+    await press('Take another photo');
+    await waitFor(() => expect(onScanned).toHaveBeenCalledWith(FIELDS));
+  },
+);
+
+test('a photo of something else asks for another', async () => {
+  phone.camera.sees(['DIESEL', 'PUMP 4']);
+  const { onScanned } = open();
+  await press('Take the photo');
+  await screen.findByText(licenseScan.unreadable);
+  expect(onScanned).not.toHaveBeenCalled();
+  expectNoImage();
+});
+
+test('leaving during recognition deletes the image and fills nothing', async () => {
+  let finishRecognition;
+  phone.camera.recognition = new Promise(done => (finishRecognition = done));
+  phone.camera.sees(CARD);
+  const { onScanned } = open();
+  await press('Take the photo');
+  await waitFor(() => expect(phone.files()).toHaveLength(1));
+
+  screen.unmount();
+  finishRecognition();
+  await waitFor(expectNoImage);
+  await new Promise(resolve => setTimeout(resolve, 50));
+  expect(onScanned).not.toHaveBeenCalled();
+});
+
+test('the sweep deletes a photo that a crash left', async () => {
+  mkdirSync(LICENSE_PHOTO_FOLDER);
+  writeFileSync(`${LICENSE_PHOTO_FOLDER}/left.jpg`, 'photo');
+  await sweepLicensePhotos();
+  await sweepLicensePhotos();
+  expectNoImage();
+});
+
+test.each([
+  ['refused now', { answer: 'denied' }, 1],
+  ['refused once on Android', { answer: 'not-determined' }, 1],
+  ['refused earlier', { permission: 'denied' }, 0],
+])('a camera %s offers settings and manual entry', async (_, state, asks) => {
+  Object.assign(phone.camera, state);
+  const { onClose } = open();
+  await screen.findByText('Camera access is off');
+  expect(screen.queryByTestId('camera')).toBeNull();
+  expect(phone.camera.prompts).toBe(asks);
+
+  await press('Open Settings');
+  expect(phone.openedUrls).toEqual(['app-settings:']);
+  await press('Enter details manually');
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('a camera that will not start says so', async () => {
+  phone.camera.failsAt = 'start';
+  open();
+  expect(await screen.findByText("The camera didn't start")).toBeTruthy();
+  expect(screen.queryByText('Take the photo')).toBeNull();
+});

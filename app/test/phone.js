@@ -1,0 +1,67 @@
+// The state of the pretend phone, which tests set and the fakes obey.
+import { mkdirSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, relative } from 'node:path';
+
+// The space catches a path that is used as a URI unescaped, or the reverse.
+const disk = mkdtempSync(join(tmpdir(), 'phone disk '));
+
+const newCamera = () => ({
+  /** 'not-determined', 'authorized' or 'denied'. */
+  permission: 'not-determined',
+  /** The permission after the prompt. Android stays 'not-determined' after one refusal. */
+  answer: 'authorized',
+  prompts: 0,
+  /** The step that fails: 'start', 'capture', 'decode', 'save' or 'recognize'. */
+  failsAt: null,
+  /** Recognition waits for this, if it is a promise. */
+  recognition: null,
+  /** Photos and images in native memory that nobody has disposed of. */
+  undisposed: 0,
+  scene: { lines: [], tiltDegrees: 0 },
+  /** A line is text, printed under the last, or `{text, x, y}`. */
+  sees(lines, { tiltDegrees = 0 } = {}) {
+    this.scene = { lines, tiltDegrees };
+  },
+});
+
+export const phone = {
+  folders: { cache: join(disk, 'Caches'), documents: join(disk, 'Documents') },
+  connectionListeners: new Set(),
+
+  connectTo(serverUrl) {
+    this.serverUrl = serverUrl;
+  },
+
+  setOnline(isOnline) {
+    this.isOnline = isOnline;
+    this.connectionListeners.forEach(listener => listener());
+  },
+
+  /** Paths such as `Caches/documents/a.pdf`. */
+  files: () =>
+    readdirSync(disk, { recursive: true, withFileTypes: true })
+      .filter(entry => entry.isFile())
+      .map(entry => relative(disk, join(entry.parentPath, entry.name))),
+
+  reset() {
+    this.discard();
+    Object.values(this.folders).forEach(folder =>
+      mkdirSync(folder, { recursive: true }),
+    );
+    this.location = 'denied';
+    this.camera = newCamera();
+    this.keychain = new Map();
+    this.notBackedUp = [];
+    /** What was handed to other apps, such as `tel:` links. */
+    this.openedUrls = [];
+    /** Errors given to the crash reporter. */
+    this.crashes = [];
+    this.setOnline(true);
+  },
+
+  discard: () => rmSync(disk, { recursive: true, force: true }),
+};
+
+// Modules may look at the phone as they load, before the first test.
+phone.reset();
