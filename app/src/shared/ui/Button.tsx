@@ -15,6 +15,8 @@ const LOOKS = {
   tinted: { fill: theme.tones.accent.tint, tone: 'accent' },
   danger: { fill: theme.tones.danger.text, tone: 'inverse' },
   dangerTinted: { fill: theme.tones.danger.tint, tone: 'danger' },
+  /** For a button inside a notice. */
+  onTint: { fill: theme.colors.card, tone: 'ink' },
   plain: { fill: theme.colors.clear, tone: 'accent' },
 } satisfies Record<string, { fill: string; tone: Tone }>;
 const DISABLED_LOOK = { fill: theme.colors.fill, tone: 'quiet' } as const;

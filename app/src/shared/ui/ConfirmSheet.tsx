@@ -16,7 +16,7 @@ type ConfirmSheetProps = {
   busy?: boolean;
   disabled?: boolean;
   /** Why the last try failed. */
-  failure?: string;
+  failure?: string | null;
   /** Shown above the message. */
   children?: ReactNode;
 };

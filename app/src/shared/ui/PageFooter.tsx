@@ -5,13 +5,17 @@ import styled from 'styled-components/native';
 import { theme } from '../theme';
 import { Gutter } from './layout';
 
-type PageFooterProps = { children: ReactNode };
+type PageFooterProps = {
+  /** Lets the keyboard cover it. */
+  staysDown?: boolean;
+  children: ReactNode;
+};
 
 /** Holds the main action under the thumb: above the home bar, or above the keyboard. */
-export const PageFooter = ({ children }: PageFooterProps) => {
+export const PageFooter = ({ staysDown, children }: PageFooterProps) => {
   const { bottom } = useSafeAreaInsets();
   return (
-    <KeyboardStickyView offset={{ opened: bottom }}>
+    <KeyboardStickyView enabled={!staysDown} offset={{ opened: bottom }}>
       <Shelf $gap="small" $bottom={bottom}>
         {children}
       </Shelf>

@@ -1,0 +1,54 @@
+import type { OrderRequest } from '@drug-test-ordering/contract';
+import { useIsFocused } from '@react-navigation/native';
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { reportCrash } from '../../shared/device/crashReports';
+import { reloadOrderLists } from '../orders/orderLists';
+import { fetchPaymentState } from '../payment/settlePayment';
+import { storedValue } from '../session/storedValue';
+import type { OrderDraft } from './orderDraft';
+
+const POLL_MS = 3000;
+
+export type PendingPayment = {
+  key: string;
+  request: OrderRequest;
+  draft: OrderDraft;
+};
+
+/** On the phone from before a payment is sent until its outcome is known. */
+export const pendingPayment = storedValue<PendingPayment>('pendingPayment');
+
+/** Finds out what became of a payment that the wizard did not see through. It only asks, and never pays. */
+export const useInterruptedPayment = () => {
+  const client = useQueryClient();
+  const isFocused = useIsFocused();
+  const payment = useQuery(pendingPayment.query).data;
+  const { data: outcome } = useQuery({
+    // Focus is part of the key so that no answer outlives a visit to the wizard.
+    queryKey: ['paymentState', payment?.key, isFocused],
+    queryFn:
+      payment && isFocused
+        ? async () => {
+            const answer = await fetchPaymentState(payment.key);
+            if (answer.state === 'paid') {
+              void reloadOrderLists(client);
+            }
+            return answer;
+          }
+        : skipToken,
+    gcTime: 0,
+    // "None" is asked again too: the request may still have been on its way.
+    refetchInterval: ({ state }) => state.data?.state !== 'paid' && POLL_MS,
+  });
+  return payment && isFocused
+    ? {
+        driverName: payment.request.driver.fullName,
+        outcome: outcome ?? ({ state: 'pending' } as const),
+        dismiss: () => pendingPayment.write(client, null).catch(reportCrash),
+      }
+    : undefined;
+};
+
+export type InterruptedPayment = NonNullable<
+  ReturnType<typeof useInterruptedPayment>
+>;

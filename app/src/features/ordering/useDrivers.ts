@@ -1,0 +1,36 @@
+import type { DriverList } from '@drug-test-ordering/contract';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import { useProfile } from '../account/accountQueries';
+import { getJson } from '../api/http';
+import { driverAsTyped } from './orderDraft';
+import { useDraft } from './useDraft';
+
+export const useDrivers = () =>
+  useQuery({
+    queryKey: ['drivers'],
+    queryFn: () => getJson<DriverList>('/drivers'),
+    // Loaded once per wizard.
+    gcTime: 0,
+    staleTime: Infinity,
+  });
+
+/** Fills in, once, what earlier orders already told us. Typed text is never replaced. */
+export const useRememberedDetails = (): void => {
+  const { draft, change } = useDraft();
+  const { data: remembered, isPending } = useDrivers();
+  const email = useProfile().data?.email;
+  const isDone = useRef(false);
+  useEffect(() => {
+    if (isDone.current || isPending || !email) {
+      return;
+    }
+    isDone.current = true;
+    const own = remembered?.drivers.find(({ subject }) => subject === 'self');
+    const self = draft.drivers?.self ?? (own ? driverAsTyped(own) : { email });
+    change({
+      drivers: { ...draft.drivers, self },
+      employer: draft.employer ?? remembered?.lastEmployer ?? undefined,
+    });
+  }, [change, draft, email, isPending, remembered]);
+};

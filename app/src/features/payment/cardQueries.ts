@@ -1,0 +1,34 @@
+import type { Card } from '@drug-test-ordering/contract';
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import i18next from 'i18next';
+import { getJson, postJson } from '../api/http';
+
+/** Reloads whenever its screen comes back into view, as it does after the billing page. */
+export const useCards = () =>
+  useQuery({
+    queryKey: ['cards'],
+    queryFn: async ({ signal }) =>
+      (await getJson<{ cards: Card[] }>('/cards', undefined, signal)).cards,
+    enabled: useIsFocused(),
+  });
+
+export const useBillingPage = () =>
+  useQuery({
+    queryKey: ['billingPage'],
+    queryFn: () => postJson<{ url: string }>('/billing-sessions'),
+    gcTime: 0,
+    staleTime: Infinity,
+  });
+
+export const cardName = ({ brand, last4 }: Pick<Card, 'brand' | 'last4'>) =>
+  i18next.t('payment:card.name', {
+    brand: brand.charAt(0).toUpperCase() + brand.slice(1),
+    last4,
+  });
+
+export const cardExpiry = ({ expMonth, expYear }: Card) =>
+  i18next.t('payment:card.expires', {
+    month: String(expMonth).padStart(2, '0'),
+    year: expYear,
+  });

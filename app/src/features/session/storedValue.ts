@@ -1,0 +1,26 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { queryOptions } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
+import { sessionOf } from '../api/createQueryClient';
+import { STORAGE_KEYS, writeForSession } from './sessionStore';
+
+/** A small record of the account that is written at once and read as a query. */
+export const storedValue = <Value>(name: keyof typeof STORAGE_KEYS) => {
+  const key = STORAGE_KEYS[name];
+  const query = queryOptions({
+    queryKey: [key],
+    queryFn: async (): Promise<Value | null> =>
+      JSON.parse((await AsyncStorage.getItem(key)) ?? 'null'),
+    networkMode: 'always',
+    staleTime: Infinity,
+  });
+  const write = async (client: QueryClient, value: Value | null) => {
+    await writeForSession(sessionOf(client), () =>
+      value
+        ? AsyncStorage.setItem(key, JSON.stringify(value))
+        : AsyncStorage.removeItem(key),
+    );
+    client.setQueryData<Value | null>([key], () => value);
+  };
+  return { query, write };
+};

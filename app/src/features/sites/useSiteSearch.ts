@@ -1,0 +1,43 @@
+import type { SiteSearch, TestKind } from '@drug-test-ordering/contract';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { locateDevice } from '../../shared/device/location';
+import { getJson } from '../api/http';
+
+// Coordinates stay in memory only, and only while the finder is open.
+const SEARCH_OPTIONS = { gcTime: 0, staleTime: Infinity };
+
+/** Searches around `zip` if there is one, and around the phone otherwise. */
+export const useSiteSearch = (
+  zip: string | undefined,
+  needs: { kind: TestKind; observed: boolean },
+) => {
+  const location = useQuery({
+    queryKey: ['location'],
+    queryFn: locateDevice,
+    networkMode: 'always',
+    enabled: !zip,
+    ...SEARCH_OPTIONS,
+  });
+  const point =
+    location.data?.status === 'found' ? location.data.point : undefined;
+  const place = zip ? { zip } : point;
+  const params = {
+    ...place,
+    kind: needs.kind,
+    observed: needs.observed || undefined,
+  };
+  const search = useQuery({
+    queryKey: ['sites', params],
+    queryFn: place
+      ? ({ signal }) => getJson<SiteSearch>('/sites', params, signal)
+      : skipToken,
+    ...SEARCH_OPTIONS,
+  });
+  const isStuck = !place && !location.isFetching && !location.isPending;
+  const problem = location.data?.status === 'denied' ? 'denied' : 'unavailable';
+  return {
+    search,
+    locate: location.refetch,
+    locationProblem: isStuck ? problem : undefined,
+  } as const;
+};

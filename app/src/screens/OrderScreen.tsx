@@ -1,0 +1,97 @@
+import { isCancellable } from '@drug-test-ordering/contract';
+import Send from 'lucide-react-native/icons/send';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOrder } from '../features/orders/useOrder';
+import type { ScreenProps } from '../shared/routes';
+import { Button } from '../shared/ui/Button';
+import { Card } from '../shared/ui/layout';
+import { ListRow } from '../shared/ui/ListRow';
+import { Page } from '../shared/ui/Page';
+import { PageBody } from '../shared/ui/PageBody';
+import { QueryFallback } from '../shared/ui/QueryFallback';
+import { StaleNotice } from '../shared/ui/StaleNotice';
+import { useIsOnline } from '../shared/useIsOnline';
+import { CancelOrderSheet } from '../widgets/order/CancelOrderSheet';
+import { DriverFacts } from '../widgets/order/DriverFacts';
+import { FactCard } from '../widgets/order/FactCard';
+import { OrderActions } from '../widgets/order/OrderActions';
+import { OrderProgressCard } from '../widgets/order/OrderProgressCard';
+import { PaymentFacts } from '../widgets/order/PaymentFacts';
+import { SampleOrderNote } from '../widgets/order/SampleOrderNote';
+import { TestFacts } from '../widgets/order/TestFacts';
+import { SiteActions } from '../widgets/sites/SiteActions';
+import { SiteSummary } from '../widgets/sites/SiteSummary';
+
+export const OrderScreen = ({ navigation, route }: ScreenProps<'Order'>) => {
+  const { t } = useTranslation('orders');
+  const { orderId } = route.params;
+  const { query, order } = useOrder(orderId, { live: true });
+  const isOnline = useIsOnline();
+  const [isCancelling, setCancelling] = useState(false);
+
+  if (!order) {
+    return (
+      <Page title={t('detail.untitled')} onBack={navigation.goBack}>
+        <PageBody>
+          <QueryFallback query={query} />
+        </PageBody>
+      </Page>
+    );
+  }
+  return (
+    <Page
+      title={t('detail.title', { number: order.number })}
+      onBack={navigation.goBack}
+    >
+      <PageBody>
+        <StaleNotice query={query} />
+        <SampleOrderNote order={order} />
+        <OrderProgressCard order={order} />
+        {order.status === 'result_ready' && (
+          <Card $flush>
+            <ListRow
+              icon={Send}
+              tone="violet"
+              title={t('detail.share')}
+              subtitle={
+                query.data &&
+                t('detail.liveLinks', { count: order.liveShareCount })
+              }
+              onPress={() => navigation.navigate('Share', { orderId })}
+            />
+          </Card>
+        )}
+        <FactCard title={t('facts.site')}>
+          <SiteSummary site={order.site} />
+          <SiteActions site={order.site} />
+        </FactCard>
+        <FactCard title={t('facts.driver')}>
+          <DriverFacts driver={order.driver} employer={order.employer} />
+        </FactCard>
+        <FactCard title={t('facts.test')}>
+          <TestFacts
+            mode={order.mode}
+            kind={order.kind}
+            reason={order.reason}
+          />
+        </FactCard>
+        <FactCard title={t('facts.payment')}>
+          <PaymentFacts order={order} />
+        </FactCard>
+        {isCancellable(order.status) && (
+          <Button
+            variant="dangerTinted"
+            label={t('cancel.action')}
+            disabled={!isOnline}
+            onPress={() => setCancelling(true)}
+          />
+        )}
+      </PageBody>
+      {order.status !== 'cancelled' && <OrderActions order={order} />}
+      {isCancelling && (
+        <CancelOrderSheet order={order} onClose={() => setCancelling(false)} />
+      )}
+    </Page>
+  );
+};

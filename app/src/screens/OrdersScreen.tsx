@@ -1,0 +1,141 @@
+import type { Order, OrderStatus } from '@drug-test-ordering/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { useInterruptedPayment } from '../features/ordering/pendingPayment';
+import { isFiltered, reloadOrderLists } from '../features/orders/orderLists';
+import { useOrderList } from '../features/orders/useOrderList';
+import { theme } from '../shared/theme';
+import { Button } from '../shared/ui/Button';
+import { CardList } from '../shared/ui/CardList';
+import { Column } from '../shared/ui/layout';
+import { Page } from '../shared/ui/Page';
+import { QueryFallback } from '../shared/ui/QueryFallback';
+import { ShimmerRows } from '../shared/ui/ShimmerRows';
+import { StaleNotice } from '../shared/ui/StaleNotice';
+import { useIsOnline } from '../shared/useIsOnline';
+import { useSettledValue } from '../shared/useSettledValue';
+import { InterruptedPaymentNotice } from '../widgets/orders/InterruptedPaymentNotice';
+import { NoOrders } from '../widgets/orders/NoOrders';
+import { OrderFilters } from '../widgets/orders/OrderFilters';
+import { OrderRow } from '../widgets/orders/OrderRow';
+import { SavedPassportShortcut } from '../widgets/orders/SavedPassportShortcut';
+
+const TYPING_PAUSE_MS = 250;
+
+const renderRow = (order: Order) => <OrderRow order={order} />;
+
+export const OrdersScreen = () => {
+  const { t } = useTranslation('orders');
+  const navigation = useNavigation();
+  const client = useQueryClient();
+  const isOnline = useIsOnline();
+  const [search, setSearch] = useState('');
+  const [status, setStatus] = useState<OrderStatus>();
+  const [isPulled, setPulled] = useState(false);
+  const q = useSettledValue(search.trim(), TYPING_PAUSE_MS);
+  const filter = useMemo(() => ({ status, q }), [status, q]);
+  const { query, orders } = useOrderList(filter);
+  const interrupted = useInterruptedPayment();
+
+  // While an empty search gives way to the full list, the account is not known to be empty.
+  const isNarrowed =
+    isFiltered(filter) || search !== '' || query.isPlaceholderData;
+  const isAccountEmpty = orders?.length === 0 && !isNarrowed;
+  const isCutOff = !isOnline || query.isError;
+
+  const pull = () => {
+    if (isOnline) {
+      setPulled(true);
+      void reloadOrderLists(client).then(() => setPulled(false));
+    }
+  };
+
+  const loadMore = () => {
+    if (query.hasNextPage && !query.isFetchingNextPage && !isCutOff) {
+      void query.fetchNextPage();
+    }
+  };
+
+  const newOrderButton = (
+    <Button
+      icon={Plus}
+      label={t('newOrder')}
+      disabled={!isOnline || interrupted?.outcome.state === 'pending'}
+      onPress={() => navigation.navigate('NewOrder')}
+    />
+  );
+
+  return (
+    <Page title={t('title')}>
+      {!isAccountEmpty && (
+        <OrderFilters
+          search={search}
+          status={status}
+          onSearch={setSearch}
+          onStatus={setStatus}
+        />
+      )}
+      <CardList
+        items={orders ?? []}
+        renderRow={renderRow}
+        refreshing={isPulled}
+        onRefresh={pull}
+        onEndReached={loadMore}
+        ListHeaderComponent={
+          interrupted || isCutOff ? (
+            <Notices $gap="edge">
+              {interrupted && (
+                <InterruptedPaymentNotice payment={interrupted} />
+              )}
+              {orders && <StaleNotice query={query} />}
+              {isCutOff && <SavedPassportShortcut />}
+            </Notices>
+          ) : undefined
+        }
+        ListEmptyComponent={
+          orders ? (
+            <NoOrders
+              isFiltered={isNarrowed}
+              newOrderButton={newOrderButton}
+              onClearFilters={() => {
+                setSearch('');
+                setStatus(undefined);
+              }}
+            />
+          ) : (
+            <QueryFallback query={query} />
+          )
+        }
+        ListFooterComponent={
+          <More>
+            {query.isFetchingNextPage && <ShimmerRows count={1} />}
+            {query.isFetchNextPageError && (
+              <StaleNotice
+                query={{ error: query.error, refetch: query.fetchNextPage }}
+              />
+            )}
+          </More>
+        }
+      />
+      {!isAccountEmpty && <Corner>{newOrderButton}</Corner>}
+    </Page>
+  );
+};
+
+const Notices = styled(Column)`
+  margin-bottom: ${theme.space.edge}px;
+`;
+
+const More = styled.View`
+  margin-top: ${theme.space.small}px;
+`;
+
+const Corner = styled.View`
+  position: absolute;
+  right: ${theme.space.edge}px;
+  bottom: ${theme.space.edge}px;
+`;

@@ -1,0 +1,85 @@
+import { needsClearinghouseReport } from '@drug-test-ordering/contract';
+import FileText from 'lucide-react-native/icons/file-text';
+import Send from 'lucide-react-native/icons/send';
+import { useTranslation } from 'react-i18next';
+import { useResult } from '../features/documents/documentQueries';
+import { useOrder } from '../features/orders/useOrder';
+import { formatMoment } from '../shared/format';
+import type { ScreenProps } from '../shared/routes';
+import { Button } from '../shared/ui/Button';
+import { Fact } from '../shared/ui/Fact';
+import { Card, Row } from '../shared/ui/layout';
+import { Notice } from '../shared/ui/Notice';
+import { Page } from '../shared/ui/Page';
+import { PageBody } from '../shared/ui/PageBody';
+import { PageFooter } from '../shared/ui/PageFooter';
+import { QueryFallback } from '../shared/ui/QueryFallback';
+import { StaleNotice } from '../shared/ui/StaleNotice';
+import { useIsOnline } from '../shared/useIsOnline';
+import { OutcomeCard } from '../widgets/documents/OutcomeCard';
+import { SampleOrderNote } from '../widgets/order/SampleOrderNote';
+import { TestFacts } from '../widgets/order/TestFacts';
+
+export const ResultScreen = ({ navigation, route }: ScreenProps<'Result'>) => {
+  const { t } = useTranslation(['documents', 'catalog', 'orders']);
+  const { orderId } = route.params;
+  const { order, query: orderQuery } = useOrder(orderId);
+  const query = useResult(orderId);
+  const result = query.data;
+  const isOnline = useIsOnline();
+
+  if (!result || !order) {
+    return (
+      <Page title={t('result.title')} onBack={navigation.goBack}>
+        <PageBody>
+          <QueryFallback query={result ? orderQuery : query} />
+        </PageBody>
+      </Page>
+    );
+  }
+  return (
+    <Page title={t('result.title')} onBack={navigation.goBack}>
+      <PageBody>
+        <StaleNotice query={query} />
+        <SampleOrderNote order={order} />
+        {result.corrected && <Notice message={t('result.corrected')} />}
+        <OutcomeCard result={result} />
+        <Card $gap="small">
+          <Fact label={t('result.driver')} value={order.driver.fullName} />
+          <TestFacts
+            mode={order.mode}
+            kind={order.kind}
+            reason={order.reason}
+          />
+          <Fact label={t('result.order')} value={order.number} />
+          <Fact
+            label={t('result.reported')}
+            value={formatMoment(result.reportedAt)}
+          />
+        </Card>
+        {needsClearinghouseReport(order.mode, order.reason) && (
+          <Notice message={t('catalog:notice.clearinghouse')} />
+        )}
+      </PageBody>
+      <PageFooter>
+        <Row $wrap>
+          <Button
+            grow
+            variant="secondary"
+            icon={Send}
+            label={t('orders:detail.share')}
+            disabled={!isOnline}
+            onPress={() => navigation.navigate('Share', { orderId })}
+          />
+          <Button
+            grow
+            icon={FileText}
+            label={t('result.open')}
+            disabled={!isOnline}
+            onPress={() => navigation.navigate('ResultDocument', { orderId })}
+          />
+        </Row>
+      </PageFooter>
+    </Page>
+  );
+};

@@ -1,0 +1,135 @@
+import { usePreventRemove } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useProducts } from '../features/catalog/useProducts';
+import { productFor, toPurchase } from '../features/ordering/orderDraft';
+import { useCheckout } from '../features/ordering/useCheckout';
+import { useChosenCard } from '../features/ordering/useChosenCard';
+import { useDraft } from '../features/ordering/useDraft';
+import { cardName } from '../features/payment/cardQueries';
+import { formatPrice } from '../shared/format';
+import type { ScreenProps } from '../shared/routes';
+import { Button } from '../shared/ui/Button';
+import { Notice } from '../shared/ui/Notice';
+import { PageBody } from '../shared/ui/PageBody';
+import { PageFooter } from '../shared/ui/PageFooter';
+import { QueryFallback } from '../shared/ui/QueryFallback';
+import { Section } from '../shared/ui/Section';
+import { useIsOnline } from '../shared/useIsOnline';
+import { DriverFacts } from '../widgets/order/DriverFacts';
+import { FactCard } from '../widgets/order/FactCard';
+import { TestFacts } from '../widgets/order/TestFacts';
+import { CardChoice } from '../widgets/review/CardChoice';
+import { ChangeLink } from '../widgets/review/ChangeLink';
+import { ReviewNotices } from '../widgets/review/ReviewNotices';
+import { UnconfirmedPayment } from '../widgets/review/UnconfirmedPayment';
+import { SiteSummary } from '../widgets/sites/SiteSummary';
+import { PriceLine } from '../widgets/wizard/PriceLine';
+import { StepPage } from '../widgets/wizard/StepPage';
+
+export const ReviewStepScreen = ({ navigation }: ScreenProps<'Review'>) => {
+  const { t } = useTranslation(['payment', 'orders', 'ordering']);
+  const { draft } = useDraft();
+  const { state, pay } = useCheckout();
+  const { query: cards, card, choose } = useChosenCard();
+  const isOnline = useIsOnline();
+  const body = useRef<KeyboardAwareScrollViewRef>(null);
+  const product = productFor(useProducts().data, draft);
+  const purchase = toPurchase(draft, product);
+  const problem = state.phase === 'editing' ? state.problem : undefined;
+  const isPaying = state.phase !== 'editing';
+
+  // No way back into the form while the card may be being charged.
+  usePreventRemove(isPaying && state.phase !== 'finished', () => {});
+
+  // The other cards are at the foot.
+  useEffect(() => {
+    if (problem) {
+      body.current?.scrollToEnd();
+    }
+  }, [problem]);
+
+  if (state.phase === 'unconfirmed') {
+    return <UnconfirmedPayment isChecking={state.isChecking} />;
+  }
+  if (!product || !purchase || !draft.site) {
+    return (
+      <StepPage step="review">
+        <PageBody>
+          <Notice tone="warning" message={t('ordering:review.incomplete')} />
+        </PageBody>
+      </StepPage>
+    );
+  }
+
+  const part = (
+    name: 'test' | 'driver' | 'site',
+    step: 'Test' | 'Driver' | 'Site',
+  ) => {
+    const title = t(`orders:facts.${name}`);
+    return { title, action: <ChangeLink part={title} step={step} /> };
+  };
+
+  return (
+    <StepPage step="review">
+      <PageBody ref={body}>
+        <ReviewNotices
+          product={product}
+          purchase={purchase}
+          site={draft.site}
+        />
+        <FactCard {...part('test', 'Test')}>
+          <TestFacts
+            mode={product.mode}
+            kind={product.kind}
+            reason={purchase.reason}
+          />
+        </FactCard>
+        <FactCard {...part('driver', 'Driver')}>
+          <DriverFacts driver={purchase.driver} employer={purchase.employer} />
+        </FactCard>
+        <FactCard {...part('site', 'Site')}>
+          <SiteSummary site={draft.site} />
+        </FactCard>
+        <Section title={t('payWith')}>
+          {cards.data ? (
+            <CardChoice
+              cards={cards.data}
+              chosen={card}
+              disabled={isPaying}
+              onChoose={({ id }) => choose(id)}
+            />
+          ) : (
+            <QueryFallback query={cards} rows={1} />
+          )}
+        </Section>
+      </PageBody>
+      <PageFooter>
+        {problem ? <Notice tone="danger" message={problem} /> : null}
+        <PriceLine
+          label={card ? t('totalOn', { card: cardName(card) }) : t('total')}
+          cents={product.priceCents}
+        />
+        {cards.data?.length === 0 ? (
+          <Button
+            icon={Plus}
+            label={t('addCard')}
+            disabled={!isOnline}
+            onPress={() => navigation.navigate('Billing')}
+          />
+        ) : (
+          <Button
+            icon={Lock}
+            label={t('pay', { price: formatPrice(purchase.priceCents) })}
+            busy={isPaying}
+            disabled={!isOnline || !card}
+            onPress={() => card && pay({ ...purchase, cardId: card.id }, draft)}
+          />
+        )}
+      </PageFooter>
+    </StepPage>
+  );
+};

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { useOrder } from '../features/orders/useOrder';
+import type { ScreenProps } from '../shared/routes';
+import { Page } from '../shared/ui/Page';
+import { PageBody } from '../shared/ui/PageBody';
+import { QueryFallback } from '../shared/ui/QueryFallback';
+import { ShareDesk } from '../widgets/share/ShareDesk';
+
+export const ShareScreen = ({ navigation, route }: ScreenProps<'Share'>) => {
+  const { t } = useTranslation('sharing');
+  const { order, query } = useOrder(route.params.orderId);
+  return (
+    <Page title={t('title')} onBack={navigation.goBack}>
+      {order ? (
+        <ShareDesk order={order} />
+      ) : (
+        <PageBody>
+          <QueryFallback query={query} />
+        </PageBody>
+      )}
+    </Page>
+  );
+};

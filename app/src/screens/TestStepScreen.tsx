@@ -1,0 +1,103 @@
+import { TEST_KINDS, isObserved } from '@drug-test-ordering/contract';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useProducts } from '../features/catalog/useProducts';
+import { changeTest, productFor } from '../features/ordering/orderDraft';
+import { useDraft } from '../features/ordering/useDraft';
+import type { ScreenProps } from '../shared/routes';
+import { Notice } from '../shared/ui/Notice';
+import { OptionRow } from '../shared/ui/OptionRow';
+import { PageBody } from '../shared/ui/PageBody';
+import { PageFooter } from '../shared/ui/PageFooter';
+import { QueryFallback } from '../shared/ui/QueryFallback';
+import { RowGroup } from '../shared/ui/RowGroup';
+import { Section } from '../shared/ui/Section';
+import { SegmentedChoice } from '../shared/ui/SegmentedChoice';
+import { ModeGrid } from '../widgets/wizard/ModeGrid';
+import { PriceLine } from '../widgets/wizard/PriceLine';
+import { StepButtons } from '../widgets/wizard/StepButtons';
+import { StepPage } from '../widgets/wizard/StepPage';
+
+export const TestStepScreen = ({ navigation }: ScreenProps<'Test'>) => {
+  const { t } = useTranslation(['ordering', 'catalog']);
+  const { draft, change } = useDraft();
+  const query = useProducts();
+  const body = useRef<KeyboardAwareScrollViewRef>(null);
+  const [wasStopped, setStopped] = useState(false);
+  const products = query.data;
+
+  if (!products) {
+    return (
+      <StepPage step="test">
+        <PageBody>
+          <QueryFallback query={query} />
+        </PageBody>
+      </StepPage>
+    );
+  }
+
+  const product = productFor(products, draft);
+  const choose = (choice: Parameters<typeof changeTest>[1]) =>
+    change(changeTest(draft, choice, products));
+  const goOn = () => {
+    setStopped(!draft.reason);
+    if (draft.reason) {
+      navigation.navigate('Driver');
+    } else {
+      body.current?.scrollToEnd();
+    }
+  };
+
+  return (
+    <StepPage step="test">
+      <PageBody ref={body}>
+        <SegmentedChoice
+          label={t('test.kind')}
+          options={TEST_KINDS.map(value => ({
+            value,
+            label: t(`test.kindShort.${value}`),
+          }))}
+          value={draft.kind}
+          onChange={kind => choose({ kind })}
+        />
+        <Section title={t('test.mode')}>
+          <ModeGrid value={draft.mode} onChange={mode => choose({ mode })} />
+        </Section>
+        {product ? (
+          <Section title={t('test.reason')}>
+            <RowGroup role="radiogroup" aria-label={t('test.reason')}>
+              {product.reasons.map(reason => (
+                <OptionRow
+                  key={reason}
+                  title={t(`catalog:reason.${reason}`)}
+                  subtitle={
+                    isObserved(draft.kind, reason)
+                      ? t('catalog:directlyObserved')
+                      : undefined
+                  }
+                  checked={reason === draft.reason}
+                  onPress={() => choose({ reason })}
+                />
+              ))}
+            </RowGroup>
+          </Section>
+        ) : (
+          <Notice tone="warning" message={t('test.notOffered')} />
+        )}
+      </PageBody>
+      <PageFooter>
+        {wasStopped && !draft.reason && (
+          <Notice tone="danger" message={t('test.reasonMissing')} />
+        )}
+        {product && (
+          <PriceLine
+            label={t(`catalog:kind.${product.kind}`)}
+            cents={product.priceCents}
+          />
+        )}
+        <StepButtons disabled={!product} onContinue={goOn} />
+      </PageFooter>
+    </StepPage>
+  );
+};

@@ -1,0 +1,44 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type SignInRoutes = {
+  SignIn: undefined;
+  Code: { email: string; resendInSeconds: number };
+};
+
+export type TabRoutes = { Orders: undefined; Account: undefined };
+
+type ForOrder = { orderId: string };
+
+export type MainRoutes = {
+  Tabs: undefined;
+  /** `resume` reopens the order whose payment was interrupted. */
+  NewOrder: { resume: boolean } | undefined;
+  Billing: undefined;
+  Order: ForOrder;
+  Passport: ForOrder;
+  Result: ForOrder;
+  ResultDocument: ForOrder;
+  Share: ForOrder;
+};
+
+export type WizardRoutes = {
+  Test: undefined;
+  Driver: undefined;
+  EarlierDrivers: undefined;
+  LicenseScan: undefined;
+  Site: undefined;
+  Review: undefined;
+};
+
+type Routes = SignInRoutes & MainRoutes & WizardRoutes;
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
+  Routes,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,49 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { theme } from '../theme';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Fill, Gutter, Row } from './layout';
+import { Txt } from './Txt';
+import { useAnnouncement } from './useAnnouncement';
+
+const ICONS = { success: CircleCheck, danger: CircleAlert, accent: Info };
+
+type ToastPillProps = {
+  tone: keyof typeof ICONS;
+  message?: string;
+  onClose: () => void;
+};
+
+export const ToastPill = ({ tone, message, onClose }: ToastPillProps) => {
+  const { t } = useTranslation('common');
+  useAnnouncement(message);
+  return (
+    <Gutter>
+      <Pill role="status" $gap="small" $fill={theme.tones[tone].text}>
+        <Icon icon={ICONS[tone]} tone="inverse" />
+        <Fill>
+          <Txt $variant="label" $tone="inverse">
+            {message}
+          </Txt>
+        </Fill>
+        <IconButton
+          icon={X}
+          label={t('dismiss')}
+          tone="inverse"
+          onPress={onClose}
+        />
+      </Pill>
+    </Gutter>
+  );
+};
+
+const Pill = styled(Row)<{ $fill: string }>`
+  padding: 2px 2px 2px ${theme.space.section}px;
+  border-radius: ${theme.radius.control}px;
+  background-color: ${({ $fill }) => $fill};
+`;

@@ -1,0 +1,40 @@
+import type { OrderDetail } from '@drug-test-ordering/contract';
+import { useNavigation } from '@react-navigation/native';
+import FileText from 'lucide-react-native/icons/file-text';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import { useTranslation } from 'react-i18next';
+import { hasPassport } from '../../features/orders/orderProgress';
+import { Button } from '../../shared/ui/Button';
+import { Row } from '../../shared/ui/layout';
+import { PageFooter } from '../../shared/ui/PageFooter';
+
+type OrderActionsProps = { order: OrderDetail };
+
+export const OrderActions = ({ order }: OrderActionsProps) => {
+  const { t } = useTranslation('orders');
+  const navigation = useNavigation();
+  const orderId = order.id;
+  const hasResult = order.status === 'result_ready';
+  return (
+    <PageFooter>
+      <Row $wrap>
+        <Button
+          grow
+          variant={hasResult ? 'secondary' : 'primary'}
+          icon={ScanBarcode}
+          label={t('detail.passport')}
+          disabled={!hasPassport(order.status)}
+          onPress={() => navigation.navigate('Passport', { orderId })}
+        />
+        {hasResult && (
+          <Button
+            grow
+            icon={FileText}
+            label={t('detail.result')}
+            onPress={() => navigation.navigate('Result', { orderId })}
+          />
+        )}
+      </Row>
+    </PageFooter>
+  );
+};

@@ -1,0 +1,26 @@
+import { AGENCY_BY_MODE, isObserved } from '@drug-test-ordering/contract';
+import type { Order } from '@drug-test-ordering/contract';
+import { useTranslation } from 'react-i18next';
+import { Fact } from '../../shared/ui/Fact';
+
+type TestFactsProps = Pick<Order, 'mode' | 'kind' | 'reason'>;
+
+export const TestFacts = ({ mode, kind, reason }: TestFactsProps) => {
+  const { t } = useTranslation(['orders', 'catalog']);
+  return (
+    <>
+      <Fact label={t('facts.kind')} value={t(`catalog:kind.${kind}`)} />
+      <Fact
+        label={t('facts.mode')}
+        value={`${t(`catalog:mode.${mode}`)} (${AGENCY_BY_MODE[mode]})`}
+      />
+      <Fact label={t('facts.reason')} value={t(`catalog:reason.${reason}`)} />
+      {isObserved(kind, reason) && (
+        <Fact
+          label={t('facts.collection')}
+          value={t('catalog:directlyObserved')}
+        />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,41 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../shared/ui/Button';
+import { EmptyState } from '../../shared/ui/EmptyState';
+
+type NoOrdersProps = {
+  isFiltered: boolean;
+  onClearFilters: () => void;
+  newOrderButton: ReactNode;
+};
+
+export const NoOrders = ({
+  isFiltered,
+  onClearFilters,
+  newOrderButton,
+}: NoOrdersProps) => {
+  const { t } = useTranslation('orders');
+  return isFiltered ? (
+    <EmptyState
+      icon={SearchX}
+      title={t('noMatch.title')}
+      message={t('noMatch.message')}
+    >
+      <Button
+        variant="tinted"
+        label={t('noMatch.clear')}
+        onPress={onClearFilters}
+      />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      icon={ClipboardList}
+      title={t('empty.title')}
+      message={t('empty.message')}
+    >
+      {newOrderButton}
+    </EmptyState>
+  );
+};

@@ -1,0 +1,41 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useProfile } from '../../features/account/accountQueries';
+import { hasTypedText } from '../../features/ordering/orderDraft';
+import { useCheckout } from '../../features/ordering/useCheckout';
+import { useDraft } from '../../features/ordering/useDraft';
+import { useRememberedDetails } from '../../features/ordering/useDrivers';
+import { LeaveGuard } from '../../shared/ui/LeaveGuard';
+
+/** What spans the steps: filling in remembered details, asking before leaving, and closing when done. */
+export const WizardLifecycle = () => {
+  const { t } = useTranslation('ordering');
+  const navigation = useNavigation();
+  const { draft } = useDraft();
+  const { state } = useCheckout();
+  const accountEmail = useProfile().data?.email;
+  useRememberedDetails();
+
+  useEffect(() => {
+    if (state.phase === 'finished') {
+      navigation.dispatch(
+        state.orderId
+          ? StackActions.replace('Order', { orderId: state.orderId })
+          : StackActions.popTo('Tabs'),
+      );
+    }
+  }, [navigation, state]);
+
+  return (
+    <LeaveGuard
+      title={t('leave')}
+      active={
+        state.phase === 'editing' &&
+        // Until a reason is chosen, any details are only the remembered ones.
+        draft.reason !== undefined &&
+        hasTypedText(draft, accountEmail)
+      }
+    />
+  );
+};
