@@ -29,7 +29,10 @@ export const failureMessage = (error: unknown): string => {
     return Object.values(refusal.fields ?? {}).join(' ') || refusal.message;
   }
   if (error instanceof ApiFailure && error.status) {
-    return i18next.t('common:failure.server');
+    // `unavailable` names the service that is down; other faults have nothing to add.
+    return error.reply?.code === 'unavailable'
+      ? error.reply.message
+      : i18next.t('common:failure.server');
   }
   return i18next.t(
     onlineManager.isOnline()

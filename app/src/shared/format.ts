@@ -6,11 +6,17 @@ const dollars = new Intl.NumberFormat('en-US', {
 export const formatPrice = (cents: number): string =>
   dollars.format(cents / 100);
 
-// Made per call: a formatter keeps the zone it was made in, and drivers cross zones.
-const inLocalTime =
-  (options: Intl.DateTimeFormatOptions) =>
-  (instant: string): string =>
-    new Intl.DateTimeFormat('en-US', options).format(new Date(instant));
+// A formatter is slow to make and keeps the zone it was made in, and drivers cross zones.
+const inLocalTime = (options: Intl.DateTimeFormatOptions) => {
+  const byOffset = new Map<number, Intl.DateTimeFormat>();
+  return (instant: string): string => {
+    const offset = new Date().getTimezoneOffset();
+    const formatter =
+      byOffset.get(offset) ?? new Intl.DateTimeFormat('en-US', options);
+    byOffset.set(offset, formatter);
+    return formatter.format(new Date(instant));
+  };
+};
 
 const DAY = { month: 'short', day: 'numeric', year: 'numeric' } as const;
 

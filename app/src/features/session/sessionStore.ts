@@ -10,6 +10,7 @@ import {
   readSessionToken,
   storeSessionToken,
 } from '../../shared/device/sessionVault';
+import { takeTurns } from '../../shared/device/takeTurns';
 
 /** Everything that an account leaves in app storage. A wipe removes exactly these. */
 export const STORAGE_KEYS = {
@@ -40,13 +41,7 @@ export const useSessionToken = (): SessionToken =>
   useSyncExternalStore(subscribe, currentToken);
 
 // Writes and wipes take turns, so that no write can land after the wipe that should remove it.
-let lastTurn: Promise<unknown> = Promise.resolve();
-
-const inTurn = (task: () => Promise<unknown>): Promise<unknown> => {
-  const turn = lastTurn.then(task);
-  lastTurn = turn.catch(() => {});
-  return turn;
-};
+const inTurn = takeTurns();
 
 /** Writes to the phone on behalf of a session, unless that session has ended meanwhile. */
 export const writeForSession = (
