@@ -2,9 +2,9 @@ import { WEEKDAYS } from '@drug-test-ordering/contract';
 import type { WeeklyHours } from '@drug-test-ordering/contract';
 import { readEntries } from './entries';
 import type { Entry } from './entries';
-import { DAY, inOrder, without } from './periods';
+import { DAY, HOUR, NOON, inOrder, without } from './periods';
 import type { Period } from './periods';
-import { ALL_DAYS, tokenize } from './tokens';
+import { tokenize } from './tokens';
 import { UnsureHours } from './UnsureHours';
 import { timetableOf } from './wording';
 
@@ -36,34 +36,33 @@ const addHours = (week: Week, days: number[], said: Period[] | null): void => {
   }
 };
 
+const surrounds = (
+  periods: Period[] | null | undefined,
+  gap: Period,
+): boolean =>
+  (periods ?? []).some(({ open }) => open < gap.open) &&
+  (periods ?? []).some(({ close }) => close > gap.close);
+
 const weekOf = (entries: Entry[]): Week => {
   const week: Week = new Map();
-  const isOpenDuring = (day: number, gap: Period): boolean =>
-    (week.get(day) ?? []).some(
-      ({ open, close }) => open < gap.open && gap.close < close,
-    );
-  let latestDays: number[] = [];
+  const listed: number[][] = [];
   for (const entry of entries) {
     if (entry.type === 'hours') {
       addHours(week, entry.days, entry.periods);
-      latestDays = entry.days;
+      listed.push(entry.days);
       continue;
     }
-    const { days, gap } = entry;
-    const affected = (days ?? ALL_DAYS).filter(day => isOpenDuring(day, gap));
-    // A break without days is sure only if it fits just one entry.
-    const owners = entries.filter(
-      each =>
-        each.type === 'hours' && each.days.some(day => affected.includes(day)),
+    // A break that names no days is sure only if it fits just one entry.
+    const [days, otherDays] = (entry.days ? [entry.days] : listed).filter(
+      each => each.some(day => surrounds(week.get(day), entry.gap)),
     );
-    if (latestDays.length === 0 || (!days && owners.length > 1)) {
+    if (!days || otherDays) {
       throw new UnsureHours('it is not clear which days have the break');
     }
-    const touched = days ?? new Set([...affected, ...latestDays]);
-    for (const day of touched) {
+    for (const day of days) {
       const periods = week.get(day);
       if (periods) {
-        week.set(day, without(periods, gap));
+        week.set(day, without(periods, entry.gap));
       }
     }
   }
@@ -80,12 +79,8 @@ const checkWeek = (week: Week): void => {
     if (!inOrder(periods) || first.open < lastNight) {
       throw new UnsureHours('the times overlap');
     }
-    if (
-      first.open < 60 &&
-      first.close > DAY / 2 &&
-      first.close < DAY &&
-      lastNight < 0
-    ) {
+    const opensAt12 = first.open < HOUR && lastNight < 0;
+    if (opensAt12 && first.close > NOON && first.close < DAY) {
       throw new UnsureHours('an opening at 12 am may mean noon');
     }
   }

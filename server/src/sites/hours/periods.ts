@@ -5,8 +5,8 @@ import { UnsureHours } from './UnsureHours';
 /** Minutes from the day's start. An overnight close lies past `DAY`. */
 export type Period = { open: number; close: number };
 
-const HOUR = 60;
-const NOON = 12 * HOUR;
+export const HOUR = 60;
+export const NOON = 12 * HOUR;
 export const DAY = 24 * HOUR;
 /** A time without am or pm is never taken to open a site earlier than this. */
 const EARLIEST_OPENING = 5 * HOUR;

@@ -6,8 +6,8 @@ import { timeZoneAt } from '../timeZones';
 import { findZip } from '../zipCodes';
 import type { ZipArea } from '../zipCodes';
 import type { Cells } from './columns';
-import { UnusableRow, quoted } from './rowNotes';
-import type { Warn } from './rowNotes';
+import { UnusableRow, quoted } from './notes';
+import type { Warn } from './notes';
 
 const FARTHEST_FROM_ZIP_MILES = 100;
 

@@ -12,8 +12,8 @@ import { findZip } from '../zipCodes';
 import type { Cells, Column } from './columns';
 import { locate, readZip } from './locate';
 import type { Row } from './readRows';
-import { UnusableRow, quoted } from './rowNotes';
-import type { Warn } from './rowNotes';
+import { UnusableRow, quoted } from './notes';
+import type { Warn } from './notes';
 
 const textField = lineField('This is required.', 200);
 

@@ -1,3 +1,9 @@
+import { ApiError } from '../../core/ApiError';
+
+/** Refuses the whole file. */
+export const unusableFile = (cause: string): ApiError =>
+  new ApiError('invalid_input', `${cause} Nothing was changed.`);
+
 /** Skips the row. The message says why. */
 export class UnusableRow extends Error {}
 
