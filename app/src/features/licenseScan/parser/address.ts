@@ -51,7 +51,7 @@ const STREET_SHAPES = [
 ];
 
 const NUMBER_THEN_WORD = /^[^A-Z]*\d[A-Z]? ?(?:[NSEW] )?[A-Z]{2}/i;
-const NAME_FIELD = /^\W*[12]\W{0,2}[A-Z]/i;
+const NAME_FIELD = /^\W*[12]\W{0,2}(?:[A-Z]|0['A-Z]{2})/i;
 
 /** The line on which the address starts; the name is printed just above it. */
 export const findStreetLine = (lines: string[]): number | undefined => {
@@ -65,7 +65,7 @@ export const findStreetLine = (lines: string[]): number | undefined => {
   if (city === undefined) {
     return shaped < 0 ? undefined : shaped;
   }
-  const numbered = [city - 2, city - 1].find(line => {
+  const numbered = [city - 1, city - 2].find(line => {
     const text = withoutDates(lines[line] ?? '');
     return NUMBER_THEN_WORD.test(text) && !NAME_FIELD.test(text);
   });

@@ -1,9 +1,13 @@
 import { distance } from 'fastest-levenshtein';
 
+/** Badges and watermarks, which can land beside a name. */
+export const isOrnament = (word: string): boolean =>
+  /^(?:USA|ORGAN|DONOR|ORGANDONOR|VETERAN|SEAL)$/.test(word);
+
 // Words that cards print and people are not called.
 const WORDS = new Set(
-  `USA DL DLN CDL LIC ID NO DOB EXP ISS END REST RES RSTR RESTR SEX HGT WGT HT WT
-  EYES EYE HAIR CLASS TYPE DD REV REN ORG DUP DUPS NONE DONOR ORGAN VETERAN NOT
+  `SS SSUE SSUED LSS CIASS DL DLN CDL LIC ID NO DOB EXP ISS END REST RES RSTR RESTR SEX HGT WGT HT WT
+  EYES EYE HAIR CLASS TYPE DD REV REN ORG DUP DUPS NONE NOT
   FOR THE OF AND REAL LIMITS APPLY STATE UNDER UNTIL DATE BIRTH NAME NAMES FAMILY
   GIVEN FIRST MIDDLE ADDRESS NUMBER ISSUE ISSUED HEIGHT WEIGHT GENDER MALE FEMALE
   BRO BRN BLU BLK GRN HAZ GRY DRIVER DRIVERS SAFE AUTO MOTOR VEHICLE PERMIT APT
@@ -19,12 +23,12 @@ const LONG_WORDS = `LICENSE COMMERCIAL OPERATOR CHAUFFEUR ENHANCED FEDERAL
   DOMICILED MOTORCYCLE TRANSPORTATION`.split(/\s+/);
 
 const GLUED =
-  /^(?:CLASS[A-Z]?|SEX[MFX]|(?:EYES|HAIR)[BGHR][A-Z]{2}|(?:END|REST|RESTR|RSTR|[ER])NONE|SAFEDRIVER|ORGANDONOR|(?:FAMILY|GIVEN|FIRST|LAST)NAMES?|DATEOF.*|NOTFOR.*|POBOX)$/;
+  /^(?:CLASS[A-Z]?|SEX[MFX]|(?:EYES|HAIR)[BGHR][A-Z]{2}|(?:END|REST|RESTR|RSTR|[ER])NONE|SAFEDRIVER|(?:FAMILY|GIVEN|FIRST|LAST)NAMES?|DATEOF.*|NOTFOR.*|POBOX)$/;
 
 /** Takes bare capitals. */
 export const isCardWord = (word: string): boolean =>
   WORDS.has(word) ||
   GLUED.test(word) ||
   LONG_WORDS.some(
-    long => word.includes(long) || distance(word, long) <= long.length / 8,
+    long => word.includes(long) || distance(word, long) <= long.length / 7,
   );

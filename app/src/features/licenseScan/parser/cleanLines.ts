@@ -16,6 +16,7 @@ const cleanLine = (line: string): string =>
       letter => LATIN_TWINS[FOREIGN_TWINS.indexOf(letter)] ?? '?',
     )
     .replace(/[\u2010-\u2015]/g, '-')
+    .replace(/§/g, 'S')
     .replace(/\s+/g, ' ')
     .trim()
     .slice(0, MAX_LINE_LENGTH);

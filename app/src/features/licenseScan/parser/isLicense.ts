@@ -1,22 +1,5 @@
-import { distance } from 'fastest-levenshtein';
 import { findDates } from './dates';
-import { lettersOf } from './lookalikes';
-
-const TITLES = ['DRIVERLICENSE', 'DRIVERSLICENSE', 'OPERATORLICENSE'];
-const TITLE_WORDS =
-  /(?:DRIVER|OPERATOR|CHAUFFEUR)S?LIC|(?:LEARNERS?|INSTRUCTION)PERMIT|LICENCIADECONDUCIR|^(?:USA)?CDL$/;
-
-export const isTitle = (line: string): boolean => {
-  const letters = lettersOf(line);
-  return (
-    TITLE_WORDS.test(letters) ||
-    TITLES.some(
-      title =>
-        distance(letters.slice(-title.length), title) <= 3 ||
-        distance(letters.slice(0, title.length), title) <= 3,
-    )
-  );
-};
+import { isTitle, stateNamedBy } from './heading';
 
 // Papers that quote a license or copy its look.
 const MIMICS =
@@ -24,7 +7,7 @@ const MIMICS =
 
 // Telling only when the title is missing: licenses mention some of these.
 const OTHER_DOCUMENTS =
-  /IDENTIFICATION ?CARD|^IDENTIFICATION$|\bID ?CARD|NON-? ?DRIVER|PASSPORT|REGISTRATION|FISHING|HUNTING|CONCEALED|HANDGUN|FIREARM|WEAPON|RESIDENT|CREDENTIAL|CERTIFICATE|MEMBER|PATIENT|EMPLOY|STUDENT|VOTER|POLICY|UNIFORMED/m;
+  /IDENTIFICATION ?CARD|^IDENTIFICATION$|\bID ?CARD|NON-? ?DRIVER|PASSPORT|REGISTRATION|FISHING|HUNTING|CONCEALED|HANDGUN|FIREARM|WEAPON|RESIDENT|CREDENTIAL|CERTIFICATE|MEMBER|PATIENT|EMPLOY|STUDENT|VOTER|POLICY|UNIFORMED|RENTAL|AGREEMENT|PLATE|\bFORM\b/m;
 
 const DRIVING_FIELDS = [
   /CLASS/,
@@ -44,6 +27,8 @@ const PERSONAL_FIELDS = [
   /EYES|\b(?:BRO|BRN|BLU|GRN|HAZ)\b/,
   /\bDD|5 ?DD/,
   /DONOR/,
+  /^1\W{0,2}[A-Z]{3}/m,
+  /FAMILY ?NAME|GIVEN ?NAME|CUSTOMER ?ID/,
 ];
 
 export const isLicense = (lines: string[]): boolean => {
@@ -53,11 +38,13 @@ export const isLicense = (lines: string[]): boolean => {
   if (MIMICS.test(text)) {
     return false;
   }
-  const driving = count(DRIVING_FIELDS);
+  const headed = lines.slice(0, 3).some(line => stateNamedBy(line));
+  const driving = count(DRIVING_FIELDS) + Number(headed);
   const dates = Math.min(findDates(lines).length, 2);
   const clues = driving + count(PERSONAL_FIELDS) + dates;
   const titled = lines.some(
-    (line, index) => isTitle(line) || isTitle(line + (lines[index + 1] ?? '')),
+    (line, index) =>
+      isTitle(line) || isTitle(`${line} ${lines[index + 1] ?? ''}`),
   );
   return titled
     ? clues >= 2

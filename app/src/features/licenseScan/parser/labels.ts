@@ -19,7 +19,7 @@ const SPELLINGS = {
   ],
   number: [
     `(?:4 ?D[. ]{0,2}|\\b)C?[DO0][L1I][. ]{0,2}${NUMBER_WORD}`,
-    '(?:4 ?D[. ]{0,2}|\\b)(?:C?DLN?|[O0]LN|D[1I]N|L[I1L]C)',
+    '(?:4 ?D[. ]{0,2}|\\b)(?:C?DLN?|[O0]LN|D[1I]N|L[I1L]C(?! ?.?YPE))',
     '4 ?D[. ]{0,2}[O0]L',
     `L[I1L]C(?:EN[SC]E)?(?:/ID)?[. ]{0,2}${NUMBER_WORD}`,
     'CUSTOMER ?(?:[I1L]DENT[I1L]F[I1L]ER|ID|NO|NUMBER)',

@@ -1,7 +1,7 @@
 import { LIMITS } from '@drug-test-ordering/contract';
 import { findCityLine, findStreetLine } from './address';
 import { isGivenName } from './givenNames';
-import { isTitle } from './isLicense';
+import { isTitle, stateNamedBy } from './heading';
 import {
   fromOneRow,
   fromTwoRows,
@@ -11,7 +11,6 @@ import {
 } from './nameLayouts';
 import { findNameRows, type NameRow } from './nameRows';
 import { losesSpaces, separateGivenNames } from './nameSpacing';
-import { stateNamedBy } from './state';
 
 // Other columns and captions can come between the lines of a name and address.
 const REACH = 3;
@@ -27,43 +26,53 @@ const candidateRows = (
   const heading = lines.findIndex(
     text => state && stateNamedBy(text) === state,
   );
-  const title = lines.findIndex(isTitle);
-  return findNameRows(lines).filter(({ line, role }) => {
-    const inAddress = line >= (street ?? Infinity) && line <= (city ?? -1);
-    const inHeader =
-      line === heading || line <= title || OFFICIAL.test(lines[line] ?? '');
-    return !inAddress && (role !== undefined || !inHeader);
-  });
+  const title = lines.slice(0, street).findIndex(isTitle);
+  return findNameRows(lines)
+    .filter(({ line, role }) => {
+      const inAddress = line >= (street ?? Infinity) && line <= (city ?? -1);
+      const inHeader =
+        line === heading || line <= title || OFFICIAL.test(lines[line] ?? '');
+      return !inAddress && (role !== undefined || !inHeader);
+    })
+    .map(row => ({
+      ...row,
+      // The state's code is a common watermark.
+      words: row.words.filter(
+        word =>
+          word !== state ||
+          isGivenName(word) ||
+          (row.role && row.words.length === 1),
+      ),
+    }))
+    .filter(row => row.words.some(word => word.length > 1));
 };
 
-const fromLabels = (
+const near = (row: NameRow, rows: NameRow[]): NameRow[] =>
+  rows.filter(
+    other =>
+      other !== row &&
+      other.capitals === row.capitals &&
+      Math.abs(other.line - row.line) <= REACH,
+  );
+
+const fromBothLabels = (rows: NameRow[]): NameParts | undefined =>
+  rows
+    .filter(row => row.role === 'family')
+    .sort((a, b) => Number(b.capitals) - Number(a.capitals))
+    .flatMap(family =>
+      near(family, rows)
+        .filter(row => row.role === 'given')
+        .map(given => fromTwoRows(family, given)),
+    )[0];
+
+const fromOneLabel = (
+  row: NameRow,
   rows: NameRow[],
   hints: NameHints,
 ): NameParts | undefined => {
-  const near = (row: NameRow): NameRow[] =>
-    rows.filter(
-      other => other !== row && Math.abs(other.line - row.line) <= REACH,
-    );
-  const labelled = rows
-    .filter(row => row.role)
-    .sort((a, b) => Number(b.capitals) - Number(a.capitals));
-  for (const family of labelled.filter(row => row.role === 'family')) {
-    const given = near(family).find(
-      row => row.role === 'given' && row.capitals === family.capitals,
-    );
-    if (given) {
-      return fromTwoRows(family, given);
-    }
-  }
-  const [row] = labelled;
-  if (!row) {
-    return undefined;
-  }
-  // One label was lost. Georgia alone prints field 2 above field 1.
+  // Georgia alone prints field 2 above field 1.
   const partnerBelow = (row.role === 'family') !== (hints.state === 'GA');
-  const others = near(row).filter(
-    other => !other.role && other.capitals === row.capitals,
-  );
+  const others = near(row, rows).filter(other => !other.role);
   const partner = partnerBelow
     ? others.find(other => other.line > row.line)
     : others.filter(other => other.line < row.line).at(-1);
@@ -74,30 +83,43 @@ const fromLabels = (
 };
 
 const fromPlace = (
-  rows: NameRow[],
+  above: NameRow[],
   street: number,
   hints: NameHints,
 ): NameParts | undefined => {
-  const above = rows.filter(row => row.line < street);
-  const closeToStreet = (row: NameRow): boolean => street - row.line <= REACH;
-  const capitals = above.some(row => row.capitals && closeToStreet(row));
+  const capitals = above.some(row => row.capitals);
   const [lower, upper] = above
     .filter(row => row.capitals === capitals)
     .reverse();
-  if (!lower || !closeToStreet(lower)) {
+  // Small letters are a name only right above the street: elsewhere, a signature.
+  if (!lower || (!capitals && street - lower.line > 1)) {
     return undefined;
   }
-  const whole = fromOneRow(lower, hints);
-  if (!upper || lower.line - upper.line > REACH) {
-    return whole;
+  return upper && lower.line - upper.line <= REACH
+    ? fromUnlabelledRows(upper, lower, hints)
+    : fromOneRow(lower, hints);
+};
+
+const findParts = (
+  lines: string[],
+  hints: NameHints,
+): NameParts | undefined => {
+  const street = findStreetLine(lines);
+  const rows = candidateRows(lines, street, hints);
+  const labelledPair = fromBothLabels(rows);
+  if (labelledPair) {
+    return labelledPair;
   }
-  // Either the upper row is the other half of the name, or it is a stray.
-  const standsAlone =
-    whole &&
-    whole.given.length > 1 &&
-    isGivenName(whole.given[0]) &&
-    !isGivenName(whole.family[0]);
-  return standsAlone ? whole : fromUnlabelledRows(upper, lower, hints);
+  // A lone 1 or 2 proves little, so it counts only where a name belongs.
+  const placed = rows.filter(
+    ({ line }) =>
+      street === undefined || (line < street && street - line <= 2 * REACH),
+  );
+  const labelled = placed.filter(row => row.role && row.capitals).at(-1);
+  if (labelled) {
+    return fromOneLabel(labelled, rows, hints);
+  }
+  return street === undefined ? undefined : fromPlace(placed, street, hints);
 };
 
 const spell = (
@@ -121,11 +143,11 @@ const spell = (
 };
 
 /** Given names, family name, then any suffix, in capitals. */
-export const readName = (lines: string[], hints: NameHints): string | null => {
-  const street = findStreetLine(lines);
-  const rows = candidateRows(lines, street, hints);
-  const parts =
-    fromLabels(rows, hints) ??
-    (street === undefined ? undefined : fromPlace(rows, street, hints));
-  return parts ? spell(parts, losesSpaces(lines)) : null;
+export const readName = (
+  lines: string[],
+  card: Omit<NameHints, 'spacesLost'>,
+): string | null => {
+  const spacesLost = losesSpaces(lines);
+  const parts = findParts(lines, { ...card, spacesLost });
+  return parts ? spell(parts, spacesLost) : null;
 };

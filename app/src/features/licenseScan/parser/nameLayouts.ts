@@ -1,20 +1,27 @@
 import type { StateCode } from '@drug-test-ordering/contract';
 import { isGivenName } from './givenNames';
 import type { NameRow } from './nameRows';
+import { mayHideGivenName } from './nameSpacing';
 import { tally } from './ranking';
 
 export type NameHints = {
   state: StateCode | null;
   familyInitial: string | undefined;
+  spacesLost: boolean;
 };
 
 export type NameParts = { given: string[]; family: string[]; suffix?: string };
 
-// How states print an unlabelled name, on current or previous designs. The
-// rest put the family name on one line and the given names on the next.
-const GIVEN_ABOVE_FAMILY = /AL|FL|GA/;
+// How states print an unlabelled name, on current or previous designs. Most put
+// the family name above the given names; these do the reverse, or have done both.
+const FAMILY_ABOVE_GIVEN: Partial<Record<StateCode, number>> = {
+  AL: -2,
+  GA: -2,
+  FL: -0.5,
+};
 const GIVEN_THEN_FAMILY_ON_ONE_LINE =
   /AK|AL|AZ|CO|DC|FL|IL|IN|ME|MI|MN|MT|NC|ND|NE|NH|OH|PA|RI|UT|VT|WI|WY/;
+const FAMILY_COMMA_GIVEN = /HI|KY|OR|SC/;
 const COMMA_BETWEEN_GIVEN_NAMES = /NY|VA|WV/;
 
 const PARTICLE = /^(?:DE|DEL|DELA|LA|LAS|LOS|VAN|VON|DER|DEN|ST|MC|DI|DA|DU)$/;
@@ -41,26 +48,10 @@ const givenness = ({ words }: NameRow, { familyInitial }: NameHints): number =>
     [familyInitial !== undefined && words[0]?.[0] === familyInitial, -3],
   );
 
-export const fromUnlabelledRows = (
-  upper: NameRow,
-  lower: NameRow,
-  hints: NameHints,
-): NameParts | undefined => {
-  const usualOrder = GIVEN_ABOVE_FAMILY.test(hints.state ?? '') ? -1 : 2.5;
-  const familyAbove =
-    givenness(lower, hints) - givenness(upper, hints) + usualOrder;
-  if (Math.abs(familyAbove) < 1) {
-    return undefined;
-  }
-  return familyAbove > 0
-    ? fromTwoRows(upper, lower)
-    : fromTwoRows(lower, upper);
-};
-
 /** A whole name on one row; undefined if the row may be only half of one. */
 export const fromOneRow = (
-  { words: printed, suffix }: NameRow,
-  { state, familyInitial }: NameHints,
+  { words: printed, suffix, role }: NameRow,
+  { state, familyInitial, spacesLost }: NameHints,
 ): NameParts | undefined => {
   const words =
     printed.at(-1) === ',' && suffix ? printed.slice(0, -1) : printed;
@@ -76,11 +67,16 @@ export const fromOneRow = (
   }
   const [first = '', ...rest] = words;
   const last = rest.at(-1);
-  if (!last || isInitial(last) || PARTICLE.test(first)) {
+  if (
+    !last ||
+    isInitial(last) ||
+    PARTICLE.test(first) ||
+    (spacesLost && mayHideGivenName(last))
+  ) {
     return undefined;
   }
   const wholeness = tally(
-    [GIVEN_THEN_FAMILY_ON_ONE_LINE.test(state ?? ''), 2],
+    [GIVEN_THEN_FAMILY_ON_ONE_LINE.test(state ?? ''), role ? 2 : 3],
     [rest.length > 1, 1],
     [isInitial(rest[0]), 2],
     [isGivenName(first), 1],
@@ -94,4 +90,35 @@ export const fromOneRow = (
   return wholeness >= 3
     ? { given: words.slice(0, -1), family: [last], suffix }
     : undefined;
+};
+
+/** Whether a row is so plainly a whole name that the row above is a stray. */
+const standsAlone = (
+  { given, family }: NameParts,
+  row: NameRow,
+  { state }: NameHints,
+): boolean =>
+  (row.words.includes(',') && FAMILY_COMMA_GIVEN.test(state ?? '')) ||
+  ((given.length > 1 || row.words.includes(',')) &&
+    isGivenName(given[0]) &&
+    !isGivenName(family[0]));
+
+export const fromUnlabelledRows = (
+  upper: NameRow,
+  lower: NameRow,
+  hints: NameHints,
+): NameParts | undefined => {
+  const whole = fromOneRow(lower, hints);
+  if (whole && standsAlone(whole, lower, hints)) {
+    return whole;
+  }
+  const usualOrder = hints.state ? (FAMILY_ABOVE_GIVEN[hints.state] ?? 3) : 1.5;
+  const familyAbove =
+    givenness(lower, hints) - givenness(upper, hints) + usualOrder;
+  if (Math.abs(familyAbove) < 1) {
+    return undefined;
+  }
+  return familyAbove > 0
+    ? fromTwoRows(upper, lower)
+    : fromTwoRows(lower, upper);
 };

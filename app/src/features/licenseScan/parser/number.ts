@@ -2,7 +2,7 @@ import type { StateCode } from '@drug-test-ordering/contract';
 import { findCityLine, findStreetLine } from './address';
 import { withoutDates } from './dates';
 import { endsWithLabel, hasLabel } from './labels';
-import { digitCount } from './lookalikes';
+
 import { fitToFormat, formatsOf } from './numberFormats';
 import { findNumberSpans, type NumberSpan } from './numberSpans';
 import { clearWinner, tally } from './ranking';
@@ -10,6 +10,7 @@ import { clearWinner, tally } from './ranking';
 const MOST_REPAIRS = 3;
 // A block of labels can come before the block of their values.
 const LABEL_REACH = 4;
+const PRINTS_NUMBER_LOW = /CO|IA|MN|NV/;
 
 const repairsBetween = (read: string, value: string): number =>
   [...value].filter(
@@ -37,12 +38,18 @@ const withoutDatesAndZip = (lines: string[]): string[] => {
 };
 
 /** How strongly its label and place say that a span is the license number. */
-const placeScorer = (lines: string[], street: number) => {
+const placeScorer = (
+  lines: string[],
+  street: number,
+  state: StateCode | null,
+) => {
   const labelLines = lines.flatMap((text, line) =>
     hasLabel(text, 'number') ? [line] : [],
   );
   const awaitsValue = (line: number): boolean =>
-    digitCount(lines[line] ?? '') < 5;
+    !/\d{3}[ -]?\d\d|\d\d-\d\d/.test(lines[line] ?? '');
+  // The document's own number never comes before every date.
+  const firstDate = lines.findIndex(text => text.includes(';;'));
 
   return ({ before, text }: NumberSpan, line: number): number => {
     if (endsWithLabel(before, 'number')) {
@@ -56,7 +63,10 @@ const placeScorer = (lines: string[], street: number) => {
       gap > 1 &&
       awaitsValue(line - 1) &&
       hasLabel(lines[line - 1] ?? '', 'otherNumber');
-    if (endsWithLabel(before, 'otherNumber') || underOtherLabel) {
+    if (
+      line >= firstDate &&
+      (endsWithLabel(before, 'otherNumber') || underOtherLabel)
+    ) {
       return -3;
     }
     if (gap <= LABEL_REACH) {
@@ -64,9 +74,13 @@ const placeScorer = (lines: string[], street: number) => {
     }
     return tally(
       [labelLines.some(label => !awaitsValue(label)), -1],
+      [line < street, 0.5],
       [line === street, -2],
       // Below the address, bare digits are more often the document's own number.
-      [line > street, /^\d+$/.test(text) ? -1.5 : -0.5],
+      [
+        line > street && !PRINTS_NUMBER_LOW.test(state ?? ''),
+        /^\d+$/.test(text) ? -1.5 : -0.5,
+      ],
     );
   };
 };
@@ -78,7 +92,11 @@ export const readNumber = (
 ): string | null => {
   const lines = withoutDatesAndZip(card);
   const formats = formatsOf(state);
-  const placeScore = placeScorer(lines, findStreetLine(card) ?? Infinity);
+  const placeScore = placeScorer(
+    lines,
+    findStreetLine(card) ?? Infinity,
+    state,
+  );
 
   const readings = lines.flatMap((text, line) =>
     findNumberSpans(text).flatMap(span =>

@@ -89,7 +89,10 @@ const fillSlot = (character: string, slot: string): string | undefined => {
     case '#':
       return asDigits(character).match(/\d/)?.[0];
     case '?':
-      return character.toUpperCase().match(/[A-Z\d]/)?.[0];
+      return character
+        .replace(/[OoIl|]/, asDigits)
+        .toUpperCase()
+        .match(/[A-Z\d]/)?.[0];
     case '%':
       return (character === 'l' ? 'I' : letter).match(/[A-Z]/)?.[0];
     case '@':

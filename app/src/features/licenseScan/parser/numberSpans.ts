@@ -15,9 +15,13 @@ export type NumberSpan = {
 const WORD = /[A-Za-z\d$|][A-Za-z\d$|*-]*/g;
 const LONGEST_LABEL = 18;
 const MOST_GROUPS = 6;
-const DIGIT_GROUP = /^\d{3,5}$/;
+// Digits that touch a date are its label instead.
+const DIGIT_GROUP = /^\d{3,5}(?![\w;])/;
 // What is left of `4d` or `4d DL` when it is read as digits.
 const DIGITS_OF_4D = /^4[04](?:0[01]?)?$/;
+const PLAINLY_A_LABEL = /^(?:4D|LIC|(?:DL|NO)[A-Z]*[\d-]{7}|5?DD\d{9})/i;
+// One capital is a label only if it can end `ID`, `DL`, `DLN` or `NO`.
+const NOT_A_LABEL = /^(?![DLNO])[A-Z]$|-|\d{5}|.{9}/;
 
 /** Where in a word the number may start: at 0, or after a label glued on. */
 const startsIn = (word: string, lead: string): number[] => {
@@ -29,25 +33,36 @@ const startsIn = (word: string, lead: string): number[] => {
     offset =>
       offset > 0 && endsWithLabel(lead + word.slice(0, offset), 'number'),
   );
-  if (afterLabel.length > 0) {
-    // `01N…` or `ID…` may be the number's own start.
-    return /^(?:DL|4D|LIC|NO)/i.test(word) ? afterLabel : [0, ...afterLabel];
-  }
-  return offsets.filter(offset => {
+  const labelEnd = afterLabel.at(-1) ?? 0;
+  const afterGarble = offsets.filter(offset => {
     const prefix = word.slice(0, offset);
     const garbled =
-      offset <= 8 &&
-      !/^[A-Z]$|-|\d{5}/.test(prefix) &&
+      !NOT_A_LABEL.test(prefix) &&
       (/[A-Za-z]$/.test(prefix) || /^[A-Z]/.test(word.slice(offset)));
-    return offset === 0 || garbled || DIGITS_OF_4D.test(prefix);
+    return offset > labelEnd && (garbled || DIGITS_OF_4D.test(prefix));
   });
+  return [
+    ...(PLAINLY_A_LABEL.test(word) ? [] : [0]),
+    ...afterLabel,
+    ...afterGarble,
+  ];
 };
 
+/** Turns the labels of other columns into `;`, so that no span runs into them. */
+const withoutOtherColumns = (line: string): string =>
+  line.replace(NEXT_COLUMN, (column, at: number) => {
+    const before = line.slice(0, at);
+    if (/\d{3}$/.test(before)) {
+      // In `57001799 CLASS` the last 9 is no field number.
+      const [kept = ''] = /^\d+ /.exec(column) ?? [];
+      return kept.padEnd(column.length, ';');
+    }
+    // Inside a word, a number's own letters may happen to spell a label.
+    return before.endsWith(' ') ? ';'.repeat(column.length) : column;
+  });
+
 export const findNumberSpans = (line: string): NumberSpan[] => {
-  // Only after a run of digits, since a number's own letters can spell a label.
-  const text = line.replace(NEXT_COLUMN, (column, at: number) =>
-    /\d{3}$| $/.test(line.slice(0, at)) ? ';'.repeat(column.length) : column,
-  );
+  const text = withoutOtherColumns(line);
   const words = [...text.matchAll(WORD)].map(match => ({
     word: match[0],
     start: match.index,
@@ -70,7 +85,7 @@ export const findNumberSpans = (line: string): NumberSpan[] => {
         (words[at - 1]?.word.length ?? 0) > 4;
       if (
         !strayEnd &&
-        !(goesOn && DIGIT_GROUP.test(words[at + 1]?.word ?? ''))
+        !(goesOn && DIGIT_GROUP.test(text.slice(words[at + 1]?.start)))
       ) {
         ends.push({ end: last.end, joined: step > 0 });
       }

@@ -1,47 +1,18 @@
-import {
-  STATE_CODES,
-  US_STATES,
-  type StateCode,
-} from '@drug-test-ordering/contract';
-import { distance } from 'fastest-levenshtein';
+import { STATE_CODES, type StateCode } from '@drug-test-ordering/contract';
 import { findCityLine, findStreetLine } from './address';
-import { isTitle } from './isLicense';
-import { digitCount, lettersOf } from './lookalikes';
-import { clearWinner } from './ranking';
-
-const HEADINGS: [StateCode, string][] = [
-  ...STATE_CODES.map((code): [StateCode, string] => [
-    code,
-    lettersOf(US_STATES[code]),
-  ]),
-  ['DC', 'WASHINGTONDC'],
-];
+import { isTitle, stateNamedBy, stateOpening } from './heading';
+import { digitCount } from './lookalikes';
 
 // Also the name of a person, or part of another state's name.
 const AMBIGUOUS: StateCode[] = ['WA', 'VA', 'GA', 'MT', 'IN', 'KS'];
 
-const HEADER_FILLER =
-  /USA|STATEOF|STATE|COMMONWEALTHOF|COMMERCIAL|ENHANCED|(?:DRIVER|OPERATOR)S?|LICENSE/g;
-
-/** The state whose name, perhaps misread, is all that the text says. */
-export const stateNamedBy = (text: string): StateCode | null => {
-  const letters = lettersOf(text).replace(HEADER_FILLER, '');
-  const matches = HEADINGS.map(([value, name]) => ({
-    value,
-    score: -distance(letters, name),
-    allowed: Math.floor((name.length - 2) / 4),
-  })).filter(({ score, allowed }) => -score <= allowed);
-  return clearWinner(matches, { atLeast: -Infinity, lead: 1 });
+const stateLeading = (text: string): StateCode | null => {
+  const opening = stateOpening(text);
+  return (
+    stateNamedBy(text) ??
+    (opening && !AMBIGUOUS.includes(opening) ? opening : null)
+  );
 };
-
-const stateLeading = (text: string): StateCode | null =>
-  stateNamedBy(text) ??
-  HEADINGS.find(
-    ([code, name]) =>
-      !AMBIGUOUS.includes(code) &&
-      [1, 2].some(words => lettersOf(text.split(' ', words).join('')) === name),
-  )?.[0] ??
-  null;
 
 const stateMarkedIn = (text: string): StateCode | undefined => {
   const [, after, before] =
