@@ -9,7 +9,7 @@
     <meta name="color-scheme" content="only light" />
     <meta name="theme-color" content="#F7F6FB" />
     <title>Drug Test Ordering</title>
-    <link rel="icon" type="image/svg+xml" href="../assets/icon.svg" />
+    <link rel="icon" type="image/svg+xml" href="./icon.svg" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">DrugTestOrdering</string>
+    <string name="app_name">Drug Test Ordering</string>
 </resources>
