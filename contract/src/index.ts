@@ -3,6 +3,7 @@ export * from './calendarDates';
 export * from './distance';
 export * from './dotRules';
 export * from './errors';
+export * from './feed';
 export * from './fields';
 export * from './limits';
 export * from './openingHours';

@@ -141,14 +141,15 @@ export const orderDetailSchema = orderSchema.extend({
 });
 export type OrderDetail = z.infer<typeof orderDetailSchema>;
 
+export const cursorField = z
+  .string()
+  .regex(/^\d{1,15}$/, 'Pass a nextCursor from an earlier reply.');
+
 export const orderQuerySchema = z.object({
   status: z.enum(ORDER_STATUSES).optional(),
   /** Words of the driver's name, in any order, case or accents. */
   q: paragraphField(LIMITS.nameLength).optional(),
-  cursor: z
-    .string()
-    .regex(/^\d{1,15}$/, 'Pass a nextCursor from an earlier reply.')
-    .optional(),
+  cursor: cursorField.optional(),
 });
 export type OrderQuery = z.infer<typeof orderQuerySchema>;
 
@@ -179,3 +180,11 @@ export const searchKey = (text: string): string =>
     .normalize('NFD')
     .toLowerCase()
     .replace(/[^\p{L}\p{N}\s]/gu, '');
+
+/** What became of the purchase under an idempotency key. */
+export const paymentStateSchema = z.discriminatedUnion('state', [
+  z.object({ state: z.literal('paid'), orderId: z.uuid() }),
+  z.object({ state: z.literal('pending') }),
+  z.object({ state: z.literal('none') }),
+]);
+export type PaymentState = z.infer<typeof paymentStateSchema>;

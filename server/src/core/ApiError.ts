@@ -4,6 +4,8 @@ import type { ErrorCode, ErrorReply } from '@drug-test-ordering/contract';
 type Details = {
   fields?: ErrorReply['fields'];
   retry?: { at: Date; now: Date };
+  /** Logged, never shown. */
+  cause?: unknown;
 };
 
 /** A refusal whose message is fit to show to the caller. */
@@ -15,7 +17,7 @@ export class ApiError extends Error {
     message: string,
     readonly details: Details = {},
   ) {
-    super(message);
+    super(message, { cause: details.cause });
     this.status = ERROR_STATUS[code];
   }
 }

@@ -1,0 +1,21 @@
+import { createLog } from '../core/log';
+
+export const serve = async (sandbox: boolean): Promise<void> => {
+  // The sandbox's code is never loaded into a live server.
+  const start = sandbox
+    ? (await import('../sandbox/startSandbox')).startSandbox
+    : (await import('../startLive')).startLive;
+  const server = await start(process.env);
+
+  // Node's own report would print the error's message, which may quote personal data.
+  process.on('uncaughtException', err => {
+    createLog('error').fatal({ err }, 'crashed');
+    process.exit(1);
+  });
+  const signalled = new Promise(resolve =>
+    process.on('SIGTERM', resolve).on('SIGINT', resolve),
+  );
+  console.log(server.banner);
+  await signalled;
+  await server.stop();
+};

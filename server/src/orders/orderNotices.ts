@@ -1,0 +1,76 @@
+import { eq } from 'drizzle-orm';
+import { users } from '../auth/schema';
+import { onlyRow } from '../db/database';
+import { paragraph, smallPrint } from '../mail/Email';
+import type { Email } from '../mail/Email';
+import { NOTICE_RETRIES } from '../mail/runMailJob';
+import type { MailJob } from '../mail/runMailJob';
+import { orders, passports } from './schema';
+import type { OrderRow } from './schema';
+
+type Facts = {
+  order: OrderRow;
+  ordererEmail: string | null;
+  hasPassport: boolean;
+};
+
+const notice = (write: (facts: Facts) => Email | null): MailJob => ({
+  retries: NOTICE_RETRIES,
+  async compose({ db }, orderId) {
+    const { order, ordererEmail, passportId } = await db
+      .select({
+        order: orders,
+        ordererEmail: users.email,
+        passportId: passports.documentId,
+      })
+      .from(orders)
+      .leftJoin(users, eq(users.id, orders.userId))
+      .leftJoin(passports, eq(passports.orderId, orders.id))
+      .where(eq(orders.id, orderId))
+      .then(onlyRow);
+    return write({ order, ordererEmail, hasPassport: passportId !== null });
+  },
+});
+
+const toOrderer = (heading: string, paragraphs: string[]): MailJob =>
+  notice(({ order, ordererEmail }) =>
+    ordererEmail === null
+      ? null
+      : {
+          to: ordererEmail,
+          subject: `${heading}, order ${order.number}`,
+          heading,
+          blocks: [
+            ...paragraphs.map(paragraph),
+            smallPrint(
+              `Order ${order.number}. For privacy, we never put a result in an email.`,
+            ),
+          ],
+        },
+  );
+
+export const resultReadyMail = toOrderer('A test result is ready', [
+  'Open My orders in the app to see it and to share it.',
+]);
+
+export const resultCorrectedMail = toOrderer('A test result was corrected', [
+  'A new version has replaced the earlier result. Open My orders in the app to see it.',
+  'Links that you shared to the earlier version no longer work, and we are telling their recipients that it was replaced. Share the new version with anyone who needs it.',
+]);
+
+/** Keeps a driver who holds the passport from a wasted trip. */
+export const orderCancelledMail = notice(({ order, hasPassport }) =>
+  hasPassport
+    ? {
+        to: order.driver.email,
+        subject: `Test cancelled, order ${order.number}`,
+        heading: 'Your test was cancelled',
+        blocks: [
+          paragraph(
+            `The test at ${order.site.name} was cancelled by the person who ordered it. Its passport is no longer valid.`,
+          ),
+          smallPrint(`Order ${order.number}`),
+        ],
+      }
+    : null,
+);

@@ -1,0 +1,135 @@
+import {
+  LIMITS,
+  ORDER_STATUSES,
+  searchKey,
+  STAGES,
+} from '@drug-test-ordering/contract';
+import type {
+  Order,
+  OrderDetail,
+  OrderPage,
+  OrderQuery,
+} from '@drug-test-ordering/contract';
+import { and, desc, eq, inArray, like, lt, sql } from 'drizzle-orm';
+import { notFound } from '../core/ApiError';
+import type { Services } from '../core/Services';
+import { preparedOnce } from '../db/database';
+import type { Database } from '../db/database';
+import { countLiveShares } from '../sharing/listShares';
+import { orders, passports, statusEvents } from './schema';
+import type { OrderRow } from './schema';
+
+/** Reply schemas drop the row's other columns. */
+export const toOrder = (row: OrderRow): Order => ({
+  ...row,
+  siteId: row.site.id,
+  createdAt: row.createdAt.toISOString(),
+});
+
+const ownOrderById = preparedOnce(db =>
+  db
+    .select()
+    .from(orders)
+    .where(
+      and(
+        eq(orders.id, sql.placeholder('id')),
+        eq(orders.userId, sql.placeholder('userId')),
+      ),
+    )
+    .prepare('own_order'),
+);
+
+/** The one way from a user and an id to an order. */
+export const ownOrder = async (
+  db: Database,
+  userId: string,
+  id: string,
+): Promise<OrderRow> => {
+  const [order] = await ownOrderById(db).execute({ id, userId });
+  if (!order) {
+    throw notFound('This order');
+  }
+  return order;
+};
+
+const progressOfOrder = preparedOnce(db =>
+  db
+    .select({
+      status: statusEvents.status,
+      at: statusEvents.at,
+      emailedAt: passports.emailedAt,
+      emailFailed: passports.emailFailed,
+    })
+    .from(statusEvents)
+    .leftJoin(passports, eq(passports.orderId, statusEvents.orderId))
+    .where(eq(statusEvents.orderId, sql.placeholder('id')))
+    .prepare('order_progress'),
+);
+
+export const toOrderDetail = async (
+  services: Services,
+  order: OrderRow,
+): Promise<OrderDetail> => {
+  const [progress, liveShareCount] = await Promise.all([
+    progressOfOrder(services.db).execute({ id: order.id }),
+    order.status === 'result_ready' ? countLiveShares(services, order.id) : 0,
+  ]);
+  const issued = progress.find(event => event.status === 'passport_ready');
+  return {
+    ...toOrder(order),
+    events: progress
+      .sort(
+        (a, b) =>
+          ORDER_STATUSES.indexOf(a.status) - ORDER_STATUSES.indexOf(b.status),
+      )
+      .map(({ status, at }) => ({ status, at: at.toISOString() })),
+    passport: issued
+      ? {
+          emailedTo: order.driver.email,
+          emailedAt: issued.emailedAt?.toISOString() ?? null,
+          emailFailed: issued.emailFailed ?? false,
+        }
+      : null,
+    liveShareCount,
+  };
+};
+
+export const listOrders = async (
+  db: Database,
+  userId: string,
+  { status, q, cursor }: OrderQuery,
+): Promise<OrderPage> => {
+  // A search key holds only letters and digits, so it has no LIKE wildcard to escape.
+  const words = searchKey(q ?? '').match(/\S+/g) ?? [];
+  if (q && words.length === 0) {
+    return { orders: [], nextCursor: null };
+  }
+  const rows = await db
+    .select()
+    .from(orders)
+    .where(
+      and(
+        eq(orders.userId, userId),
+        status && eq(orders.status, status),
+        cursor ? lt(orders.position, Number(cursor)) : undefined,
+        ...words.map(word => like(orders.driverSearchKey, `%${word}%`)),
+      ),
+    )
+    .orderBy(desc(orders.position))
+    .limit(LIMITS.ordersPerPage + 1);
+  const page = rows.slice(0, LIMITS.ordersPerPage);
+  return {
+    orders: page.map(toOrder),
+    nextCursor:
+      rows.length > page.length ? String(page.at(-1)?.position) : null,
+  };
+};
+
+export const countOrdersInProgress = (
+  db: Database,
+  userId: string,
+): Promise<number> =>
+  db.$count(
+    orders,
+    and(eq(orders.userId, userId), inArray(orders.status, STAGES.slice(0, -1))),
+  );

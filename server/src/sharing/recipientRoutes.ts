@@ -1,0 +1,86 @@
+import { eq, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { preparedOnce } from '../db/database';
+import { signDocumentUrl } from '../documents/grants';
+import type { Routes } from '../http/Routes';
+import { liveShareByLink } from './liveShares';
+import { sendExpiryPage, sendSharePage } from './recipientPages';
+import { shares } from './schema';
+
+const recordOpen = preparedOnce(db =>
+  db
+    .update(shares)
+    .set({
+      openCount: sql`${shares.openCount} + 1`,
+      lastOpenedAt: sql`greatest(${shares.lastOpenedAt}, ${sql.placeholder('now')})`,
+    })
+    .where(eq(shares.id, sql.placeholder('id')))
+    .prepare('record_open'),
+);
+
+// A wildcard, so that malformed and overlong links reach the expiry page too.
+const LINK = '/s/*';
+const params = z.object({ '*': z.string().describe("The link's token") });
+
+/**
+ * These routes have no rate limit: 160 bits cannot be guessed, and a limit
+ * would let dead links lock an office out of a live one.
+ */
+export const recipientRoutes: Routes = (http, services) => {
+  const { db, clock } = services;
+  http.removeAllContentTypeParsers();
+  http.addContentTypeParser(
+    '*',
+    { parseAs: 'string' },
+    (_request, body, done) => done(null, body),
+  );
+
+  // Mail scanners fetch links, so this records nothing.
+  http.get(
+    LINK,
+    {
+      schema: {
+        summary: "The recipient's page, or 410 with the expiry page",
+        params,
+      },
+    },
+    async (request, reply) => {
+      const share = await liveShareByLink(
+        db,
+        request.params['*'],
+        await clock.now(),
+      );
+      return share ? sendSharePage(reply, share) : sendExpiryPage(reply);
+    },
+  );
+
+  http.post(
+    LINK,
+    {
+      schema: {
+        summary: 'Record an open and redirect (303) to the PDF, or 410',
+        description: 'The form `action=download` asks for an attachment.',
+        params,
+      },
+    },
+    async (request, reply) => {
+      const now = await clock.now();
+      const share = await liveShareByLink(db, request.params['*'], now);
+      if (!share) {
+        return sendExpiryPage(reply);
+      }
+      await recordOpen(db).execute({ id: share.id, now: now.toISOString() });
+      const download =
+        new URLSearchParams(request.body as string | undefined).get(
+          'action',
+        ) === 'download';
+      const { url } = signDocumentUrl(
+        services,
+        `${share.orderNumber}.pdf`,
+        { source: 'share', id: share.id, download },
+        now,
+      );
+      return reply.redirect(url, 303);
+    },
+  );
+};
