@@ -36,8 +36,10 @@ export const replaceDirectory = async (
     await insertSites(tx, list);
   });
   // Searches would wade through the old rows, and the embedded database never
-  // vacuums by itself.
-  await db.execute(sql`vacuum (analyze, skip_locked, truncate false) ${sites}`);
+  // vacuums by itself. Planning a search needs only these columns' statistics.
+  await db.execute(
+    sql`vacuum (analyze, skip_locked, truncate false) ${sites} (services, sample)`,
+  );
 };
 
 /** An import is never empty, so one real site shows that there has been one. */

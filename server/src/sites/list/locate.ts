@@ -27,12 +27,14 @@ export const readZip = (cell: string, state: string): string => {
   return zip;
 };
 
-const DEGREES = /^([-+−–]?)(\d{1,3}(?:[.,]\d+)?) ?°? ?([NSEW]?)$/i;
+const DEGREES =
+  /^([-+−–(]?)(\d{1,3}(?:[.,]\d+)?(?:E[-+]?\d+)?) ?°? ?([-NSEW)]?)$/i;
 
+/** A spreadsheet's number formats write -96.8 as `(96.8)` or `96.8-` too. */
 const readDegrees = (cell: string, limit: number): number | undefined => {
-  const [, sign = '', digits, compass = ''] = DEGREES.exec(cell) ?? [];
+  const [, before = '', digits, after = ''] = DEGREES.exec(cell) ?? [];
   const size = Number(digits?.replace(',', '.'));
-  const isNegative = /[-−–SW]/i.test(sign + compass);
+  const isNegative = /[-−–(SW]/i.test(before + after);
   return size <= limit ? size * (isNegative ? -1 : 1) : undefined;
 };
 

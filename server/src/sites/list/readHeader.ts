@@ -37,7 +37,8 @@ const headerWith = async (
 };
 
 export const readHeader = async (file: Buffer): Promise<Header> => {
-  if (!isUtf8(file) || file.includes(0)) {
+  // UTF-16 without a BOM passes for UTF-8, but starts with a zero byte or two.
+  if (!isUtf8(file) || file.subarray(0, 2).includes(0)) {
     throw unusableFile('The file is not UTF-8 text. Save it as "CSV UTF-8".');
   }
   if (file.length < HEADER_WITHIN_BYTES && !file.toString().trim()) {

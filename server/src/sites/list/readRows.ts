@@ -15,9 +15,12 @@ export type Row = {
   fit: 'long' | 'short' | 'exact';
 };
 
-/** Spreadsheets guard leading zeros as `="02110"` or `'02110`. */
-const unguarded = (value: string): string =>
-  value.trim().replace(/^="(.*)"$|^'(?=[-+\d])/, '$1');
+/** Without full-width forms, or the guard of a leading zero: `="02110"`, `'02110`. */
+const plain = (value: string): string =>
+  value
+    .replace(/[\uFF01-\uFF5E]/g, wide => wide.normalize('NFKC'))
+    .trim()
+    .replace(/^="(.*)"$|^'(?=[-+\d])/, '$1');
 
 /** The rows below the header that are not blank. */
 export const readRows = async (
@@ -46,7 +49,7 @@ export const readRows = async (
     const cells = Object.fromEntries(
       COLUMNS.map(column => [
         column,
-        unguarded(values[header.places.get(column)?.[0] ?? -1] ?? ''),
+        plain(values[header.places.get(column)?.[0] ?? -1] ?? ''),
       ]),
     ) as Cells;
     const shortOrExact = values.length <= lastPlace ? 'short' : 'exact';

@@ -86,7 +86,9 @@ export const readSite = ({ cells, fit }: Row, warn: Warn): Site => {
   const name = required(cells, 'name');
   const street = [required(cells, 'address'), optional(cells, 'address2')];
   const city = optional(cells, 'city');
-  const stateCode = licenseStateField.safeParse(cells.state).data;
+  const stateCode = licenseStateField.safeParse(
+    cells.state.replace(/\.$/, ''),
+  ).data;
   const state = stateCode ?? optional(cells, 'state');
   const zip = readZip(cells.zip, stateCode ?? '');
   const town = city ? [city, state] : [findZip(zip)?.town ?? state];

@@ -102,16 +102,20 @@ describe('a row', () => {
       '2110.0',
     ].map(zip => [{ ...boston, zip }, { zip: '02110' }]),
     [{ latitude: '32.7876° N', longitude: '96.7994° W' }, { lng: -96.7994 }],
-    [{ longitude: '−96.7994' }, { lng: -96.7994 }],
+    ...[
+      '−96.7994',
+      '(96.7994)',
+      '96.7994-',
+      '-9.67994E+01',
+      '-９６.７９９４',
+    ].map(longitude => [{ longitude }, { lng: -96.7994 }]),
+    [{ state: 'Tx.' }, { address: '1 Example St, Dallas, TX 75201' }],
     [
       { state: 'texas', suite: 'Suite 2' },
       { address: '1 Example St, Suite 2, Dallas, TX 75201' },
     ],
     [{ city: '', state: '' }, { address: '1 Example St, Dallas, TX 75201' }],
-    [
-      { name: 'Sample\n "Best"\u0007 Clinic' },
-      { name: 'Sample "Best" Clinic' },
-    ],
+    [{ name: 'Sample\n "Best"\0 Clinic' }, { name: 'Sample "Best" Clinic' }],
     [{ drug: 'no' }, { services: ['breath_alcohol'] }],
     [{ 'Drug Screen Hours': 'Sat 24 hrs' }, { hours: { mon: [] } }],
     [
