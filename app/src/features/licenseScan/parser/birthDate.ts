@@ -38,7 +38,9 @@ const scoreOf = (
   const repeated = dates.some(
     other => other !== date && other.value === date.value,
   );
-  const labelAbove = hasLabel(lines[date.line - 1] ?? '', 'birthDate');
+  const labelAbove =
+    hasLabel(lines[date.line - 1] ?? '', 'birthDate') &&
+    !dates.some(other => other.line === date.line - 1);
   const laterDays = new Set(later.map(other => other.value)).size;
   return tally(
     [labelled, 3],

@@ -1,6 +1,7 @@
 // Far more than a card holds; the caps keep every later pattern quick.
 const MAX_LINES = 150;
-const MAX_LINE_LENGTH = 160;
+const MAX_LINE_LENGTH = 120;
+const MAX_LENGTH = 2000;
 
 // Multilingual recognisers return Cyrillic and Greek twins of Latin letters.
 const FOREIGN_TWINS = 'АВЕКМНОРСТХУЗаеорсхуΑΒΕΖΗΙΚΜΝΟΡΤΥΧ';
@@ -18,13 +19,15 @@ const cleanLine = (line: string): string =>
     .replace(/[\u2010-\u2015]/g, '-')
     .replace(/§/g, 'S')
     .replace(/\s+/g, ' ')
-    .trim()
-    .slice(0, MAX_LINE_LENGTH);
+    .trim();
 
 export const cleanLines = (lines: string[]): string[] =>
   lines
     .slice(0, MAX_LINES)
-    .flatMap(line => line.split('\n', MAX_LINES))
+    .flatMap(line => line.slice(0, MAX_LENGTH).split('\n'))
     .slice(0, MAX_LINES)
     .map(cleanLine)
+    .join('\n')
+    .slice(0, MAX_LENGTH)
+    .split('\n')
     .filter(Boolean);

@@ -6,11 +6,16 @@ import {
   fromOneRow,
   fromTwoRows,
   fromUnlabelledRows,
+  isParticle,
   type NameHints,
   type NameParts,
 } from './nameLayouts';
 import { findNameRows, type NameRow } from './nameRows';
-import { losesSpaces, separateGivenNames } from './nameSpacing';
+import {
+  losesSpaces,
+  separateGivenNames,
+  signedFirstName,
+} from './nameSpacing';
 
 // Other columns and captions can come between the lines of a name and address.
 const REACH = 3;
@@ -55,6 +60,24 @@ const near = (row: NameRow, rows: NameRow[]): NameRow[] =>
       Math.abs(other.line - row.line) <= REACH,
   );
 
+/** A labelled row together with the line that its name wraps onto. */
+const unwrapped = (row: NameRow, rows: NameRow[]): NameRow => {
+  const next = near(row, rows).find(
+    other => !other.role && other.line === row.line + 1,
+  );
+  const wraps =
+    row.role === 'given'
+      ? next?.words.every(isGivenName)
+      : isParticle(row.words.at(-1));
+  return next && wraps
+    ? {
+        ...row,
+        words: [...row.words, ...next.words],
+        suffix: row.suffix ?? next.suffix,
+      }
+    : row;
+};
+
 const fromBothLabels = (rows: NameRow[]): NameParts | undefined =>
   rows
     .filter(row => row.role === 'family')
@@ -62,7 +85,9 @@ const fromBothLabels = (rows: NameRow[]): NameParts | undefined =>
     .flatMap(family =>
       near(family, rows)
         .filter(row => row.role === 'given')
-        .map(given => fromTwoRows(family, given)),
+        .map(given =>
+          fromTwoRows(unwrapped(family, rows), unwrapped(given, rows)),
+        ),
     )[0];
 
 const fromOneLabel = (
@@ -124,9 +149,14 @@ const findParts = (
 
 const spell = (
   { given, family, suffix }: NameParts,
-  spacesLost: boolean,
+  lines: string[],
+  { spacesLost }: NameHints,
 ): string | null => {
-  const givenNames = given.map(word => separateGivenNames(word, spacesLost));
+  const clues = {
+    spacesLost: spacesLost && given.length === 1,
+    signedAs: signedFirstName(lines, family),
+  };
+  const givenNames = given.map(word => separateGivenNames(word, clues));
   // A lone letter beside a family name is a stray mark, except in `O BRIEN`.
   const familyNames = family.filter(
     (word, at) =>
@@ -147,7 +177,7 @@ export const readName = (
   lines: string[],
   card: Omit<NameHints, 'spacesLost'>,
 ): string | null => {
-  const spacesLost = losesSpaces(lines);
-  const parts = findParts(lines, { ...card, spacesLost });
-  return parts ? spell(parts, spacesLost) : null;
+  const hints = { ...card, spacesLost: losesSpaces(lines) };
+  const parts = findParts(lines, hints);
+  return parts ? spell(parts, lines, hints) : null;
 };

@@ -24,7 +24,8 @@ const GIVEN_THEN_FAMILY_ON_ONE_LINE =
 const FAMILY_COMMA_GIVEN = /HI|KY|OR|SC/;
 const COMMA_BETWEEN_GIVEN_NAMES = /NY|VA|WV/;
 
-const PARTICLE = /^(?:DE|DEL|DELA|LA|LAS|LOS|VAN|VON|DER|DEN|ST|MC|DI|DA|DU)$/;
+export const isParticle = (word = ''): boolean =>
+  /^(?:DE|DEL|DELA|LA|LAS|LOS|VAN|VON|DER|DEN|ST|MC|DI|DA|DU)$/.test(word);
 
 const withoutCommas = (words: string[]): string[] =>
   words.filter(word => word !== ',');
@@ -44,7 +45,7 @@ const givenness = ({ words }: NameRow, { familyInitial }: NameHints): number =>
     [words.length > 1 && isGivenName(words.at(-1)), 1],
     [words.at(-1) === ',', -4],
     [words.at(-1) !== ',' && words.length > 1 && isInitial(words.at(-1)), 3],
-    [PARTICLE.test(words[0] ?? ''), -2],
+    [isParticle(words[0]), -2],
     [familyInitial !== undefined && words[0]?.[0] === familyInitial, -3],
   );
 
@@ -70,13 +71,17 @@ export const fromOneRow = (
   if (
     !last ||
     isInitial(last) ||
-    PARTICLE.test(first) ||
+    isParticle(first) ||
     (spacesLost && mayHideGivenName(last))
   ) {
     return undefined;
   }
+  // Field 1 is the family name alone, except in Nebraska.
   const wholeness = tally(
-    [GIVEN_THEN_FAMILY_ON_ONE_LINE.test(state ?? ''), role ? 2 : 3],
+    [
+      GIVEN_THEN_FAMILY_ON_ONE_LINE.test(state ?? ''),
+      role && state !== 'NE' ? 2 : 3,
+    ],
     [rest.length > 1, 1],
     [isInitial(rest[0]), 2],
     [isGivenName(first), 1],
@@ -115,7 +120,9 @@ export const fromUnlabelledRows = (
   const usualOrder = hints.state ? (FAMILY_ABOVE_GIVEN[hints.state] ?? 3) : 1.5;
   const familyAbove =
     givenness(lower, hints) - givenness(upper, hints) + usualOrder;
-  if (Math.abs(familyAbove) < 1) {
+  const cutShort =
+    familyAbove > 0 && lower.words.at(-1) === ',' && !lower.suffix;
+  if (Math.abs(familyAbove) < 1 || cutShort) {
     return undefined;
   }
   return familyAbove > 0

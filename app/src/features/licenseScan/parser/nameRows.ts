@@ -44,6 +44,7 @@ const splitIntoWords = (text: string): string[] =>
   text
     .replace(/ ?- ?/g, '-')
     .replace(/(?<=\p{Lu}{3})(JR|SR|III|(?<!I|SK)II)\b/gu, ' $1')
+    .replace(/\b([A-HJ-Z])(JR|SR|III?)$/, '$1 $2')
     .replace(/,/g, ' , ')
     .split(/[ .]+/)
     .map(word =>

@@ -29,44 +29,66 @@ export const mayHideGivenName = (word: string): boolean =>
       first.length >= 3 && rest.length >= 5 && isGivenName(first),
   );
 
+const isTwoKnownParts = ([first, rest]: [string, string]): boolean =>
+  isGivenName(first) &&
+  (rest.length === 1
+    ? first.length > 2 && !NAME_ENDINGS.test(first + rest)
+    : isGivenName(rest));
+
 /**
  * Splits given names that were run together. Undefined when the word looks
  * like two names but there is no telling where they meet.
  */
 export const separateGivenNames = (
   word: string,
-  spacesLost: boolean,
+  {
+    spacesLost,
+    signedAs,
+  }: { spacesLost: boolean; signedAs: string | undefined },
 ): string[] | undefined => {
-  if (isGivenName(word) || /['-]/.test(word)) {
+  if (isGivenName(word) || word === signedAs || /['-]/.test(word)) {
     return [word];
   }
   const cuts = cutsOf(word);
-  const tooLong = word.length > LONGEST_USUAL_NAME;
-  const sure = cuts.find(
+  const signed = cuts.find(
     ([first, rest]) =>
-      isGivenName(first) &&
-      (rest.length === 1
-        ? first.length > 2 && !NAME_ENDINGS.test(word)
-        : isGivenName(rest) && (spacesLost || word.length > 8)),
+      first === signedAs && (rest.length === 1 || rest.length > 3),
   );
-  if (sure || !(spacesLost || tooLong)) {
+
+  const tooLong = word.length > LONGEST_USUAL_NAME;
+  const suspect = spacesLost || tooLong;
+  const sure =
+    signed ??
+    cuts.find(cut => isTwoKnownParts(cut) && (suspect || cut[1].length === 1));
+  if (sure || !suspect) {
     return sure ?? [word];
   }
   const likely = cuts.filter(
-    ([first, rest]) =>
-      word.length > 8 &&
-      [first, rest].every(part => part.length >= 4 && part.length <= 8) &&
-      (isGivenName(first) || (isGivenName(rest) && rest.length > 4)),
+    cut =>
+      cut.every(part => part.length >= 4 && part.length <= 8) &&
+      cut.some(isGivenName),
   );
-  if (likely.length === 1) {
+  if (tooLong && likely.length === 1) {
     return likely[0];
   }
   const doubtful =
     tooLong ||
-    likely.length > 1 ||
+    likely.length > 0 ||
     cuts.some(
       ([first, rest]) =>
         first.length >= 4 && rest.length === 1 && isGivenName(first),
     );
   return spacesLost && doubtful ? undefined : [word];
 };
+
+/** The first name in a legible signature, which shows where that name ends. */
+export const signedFirstName = (
+  lines: string[],
+  family: string[],
+): string | undefined =>
+  lines
+    .flatMap(text => [
+      ...text.matchAll(/\b([A-Z][a-z]{3,}) ?(?=([A-Z][a-z]+))/g),
+    ])
+    .find(([, , next = '']) => next.toUpperCase() === family[0])?.[1]
+    ?.toUpperCase();

@@ -18,7 +18,7 @@ const MOST_GROUPS = 6;
 // Digits that touch a date are its label instead.
 const DIGIT_GROUP = /^\d{3,5}(?![\w;])/;
 // What is left of `4d` or `4d DL` when it is read as digits.
-const DIGITS_OF_4D = /^4[04](?:0[01]?)?$/;
+const DIGITS_OF_4D = /^4[014](?:0[01]?)?$/;
 const PLAINLY_A_LABEL = /^(?:4D|LIC|(?:DL|NO)[A-Z]*[\d-]{7}|5?DD\d{9})/i;
 // One capital is a label only if it can end `ID`, `DL`, `DLN` or `NO`.
 const NOT_A_LABEL = /^(?![DLNO])[A-Z]$|-|\d{5}|.{9}/;
