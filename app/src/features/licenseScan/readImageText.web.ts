@@ -1,9 +1,12 @@
-import type { Line, Worker } from 'tesseract.js';
+import type { Line, RecognizeOptions, Worker } from 'tesseract.js';
+import { tiltOf } from './readingOrder';
 import type { PlacedLine } from './readingOrder';
 
 const FILES = `${import.meta.env.BASE_URL}ocr`;
 // Tesseract reads best with letters some 30 pixels high, and slows above that.
 const LONG_EDGE_PIXELS = 1800;
+// About two degrees. Past that, lines start to break up.
+const READABLE_TILT_RADIANS = 0.035;
 
 const toCanvas = async (source: ImageBitmapSource) => {
   const bitmap = await createImageBitmap(source);
@@ -46,15 +49,23 @@ export const readImageText = async (
 ): Promise<PlacedLine[]> => {
   const canvas = await toCanvas(source);
   const recognizer = await startRecognizer();
-  try {
-    const { data } = await recognizer.recognize(
-      canvas,
-      { rotateAuto: true },
-      { blocks: true, text: false },
-    );
-    return (data.blocks ?? [])
+  const readTurned = async (turn: Partial<RecognizeOptions>) => {
+    const { data } = await recognizer.recognize(canvas, turn, {
+      blocks: true,
+      text: false,
+    });
+    const lines = (data.blocks ?? [])
       .flatMap(block => block.paragraphs)
       .flatMap(paragraph => paragraph.lines.map(placeLine));
+    return { lines, turned: data.rotateRadians ?? 0 };
+  };
+  try {
+    // Tesseract straightens a slight tilt by itself, and misses a steep one.
+    const { lines, turned } = await readTurned({ rotateAuto: true });
+    const tilt = tiltOf(lines);
+    return Math.abs(tilt) > READABLE_TILT_RADIANS
+      ? (await readTurned({ rotateRadians: turned - tilt })).lines
+      : lines;
   } finally {
     await recognizer.terminate();
   }

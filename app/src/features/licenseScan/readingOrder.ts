@@ -14,7 +14,7 @@ const angleOf = ({ start, end }: PlacedLine): number =>
   Math.atan2(end.y - start.y, end.x - start.x);
 
 /** The median angle by length, which a slanted signature or a stray mark can't move. */
-const tiltOf = (lines: PlacedLine[]): number => {
+export const tiltOf = (lines: PlacedLine[]): number => {
   let lengthToMiddle = lines.reduce((sum, line) => sum + lengthOf(line), 0) / 2;
   const median = [...lines]
     .sort((a, b) => angleOf(a) - angleOf(b))

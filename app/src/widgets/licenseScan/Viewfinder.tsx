@@ -42,6 +42,7 @@ const Window = styled.View`
 
 const CardOutline = styled.View`
   width: 88%;
+  max-width: 420px;
   aspect-ratio: ${CARD_ASPECT};
   border-width: 2px;
   border-color: ${theme.tones.inverse.hue};
