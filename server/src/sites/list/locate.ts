@@ -55,8 +55,9 @@ const isNearAnyZip = (point: Point): boolean =>
 
 type Place = Pick<Site, 'lat' | 'lng' | 'timezone'>;
 
-const placeAt = ({ lat, lng }: Point): Place | undefined => {
-  const timezone = timeZoneAt({ lat, lng });
+/** A site offshore keeps the time of its ZIP. */
+const placeAt = ({ lat, lng }: Point, area?: ZipArea): Place | undefined => {
+  const timezone = timeZoneAt({ lat, lng }) ?? (area && timeZoneAt(area));
   return timezone ? { lat, lng, timezone } : undefined;
 };
 
@@ -66,13 +67,13 @@ const placeGiven = (cells: Cells, area?: ZipArea): Place | string => {
   if (!point) {
     return cells.latitude && cells.longitude ? 'not readable' : 'missing';
   }
-  if (!area) {
-    return (isNearAnyZip(point) && placeAt(point)) || 'outside the US';
+  const miles = area ? milesBetween(area, point) : 0;
+  if (miles > FARTHEST_FROM_ZIP_MILES) {
+    return `${Math.ceil(miles)} miles from the ZIP`;
   }
-  const miles = milesBetween(area, point);
-  return miles > FARTHEST_FROM_ZIP_MILES
-    ? `${Math.ceil(miles)} miles from the ZIP`
-    : (placeAt(point) ?? 'at sea');
+  return (
+    ((area || isNearAnyZip(point)) && placeAt(point, area)) || 'outside the US'
+  );
 };
 
 export const locate = (cells: Cells, zip: string, warn: Warn): Place => {
@@ -84,12 +85,12 @@ export const locate = (cells: Cells, zip: string, warn: Warn): Place => {
     }
     return given;
   }
-  const centre = area && placeAt(area);
-  if (!centre) {
+  const center = area && placeAt(area);
+  if (!center) {
     throw new UnusableRow(
       `ZIP ${zip} is not known and the coordinates are ${given}.`,
     );
   }
   warn(`The coordinates are ${given}, so the center of ZIP ${zip} is used.`);
-  return centre;
+  return center;
 };

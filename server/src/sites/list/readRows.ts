@@ -1,19 +1,13 @@
 import { COLUMNS } from './columns';
 import type { Cells } from './columns';
 import { csvLines, unclosedQuote } from './csvLines';
+import type { Line } from './csvLines';
 import { unusableFile } from './notes';
 import type { Header } from './readHeader';
 
 const MOST_ROWS = 50_000;
 /** A spreadsheet's height, which it can fill with blank rows. */
 const LAST_ROW = 1_048_576;
-
-export type Row = {
-  row: number;
-  cells: Cells;
-  /** Whether its cells run past the header's, or stop before a known column. */
-  fit: 'long' | 'short' | 'exact';
-};
 
 /** Without full-width forms, or the guard of a leading zero: `="02110"`, `'02110`. */
 const plain = (value: string): string =>
@@ -22,42 +16,50 @@ const plain = (value: string): string =>
     .trim()
     .replace(/^="(.*)"$|^'(?=[-+\d])/, '$1');
 
-/** The rows below the header that are not blank. */
-export const readRows = async (
+export type Row = {
+  cells: Cells;
+  /** Whether its cells run past the header's, or stop before a known column. */
+  fit: 'long' | 'short' | 'exact';
+};
+
+const filledWidth = (values: string[]): number =>
+  values.findLastIndex(value => value.trim()) + 1;
+
+export const underHeader = (
+  { values }: Line,
+  { places, width }: Header,
+): Row => {
+  const cells = {} as Cells;
+  let fit: Row['fit'] = 'exact';
+  for (const column of COLUMNS) {
+    const [place = -1] = places.get(column) ?? [];
+    cells[column] = plain(values[place] ?? '');
+    if (place >= values.length) {
+      fit = 'short';
+    }
+  }
+  return { cells, fit: filledWidth(values) > width ? 'long' : fit };
+};
+
+/** The lines below the header that are not blank. */
+export const readLines = async (
   file: Buffer,
-  header: Header,
-): Promise<Row[]> => {
-  const lastPlace = Math.max(...[...header.places.values()].flat());
-  const rows: Row[] = [];
-  for await (const { row, values } of csvLines(file, {
-    delimiter: header.delimiter,
-  })) {
-    const filled = values.findLastIndex(value => value.trim()) + 1;
-    const counts = row > header.row && filled > 0;
-    if ((counts && rows.length === MOST_ROWS) || row > LAST_ROW) {
+  { delimiter, row }: Header,
+): Promise<Line[]> => {
+  const lines: Line[] = [];
+  for await (const line of csvLines(file, { delimiter })) {
+    if (line.row > row && filledWidth(line.values) > 0) {
+      lines.push(line);
+    }
+    if (lines.length > MOST_ROWS || line.row > LAST_ROW) {
       throw unusableFile(
         `The file has more than ${MOST_ROWS.toLocaleString('en-US')} rows.`,
       );
     }
-    if (!counts) {
-      continue;
-    }
     // The parser keeps the mark of a quotation that swallowed the next rows.
-    if (values.some(value => /^"[^"]*[\r\n]/.test(value))) {
-      throw unclosedQuote(row);
+    if (line.values.some(value => /^"[^"]*[\r\n]/.test(value))) {
+      throw unclosedQuote(line.row);
     }
-    const cells = Object.fromEntries(
-      COLUMNS.map(column => [
-        column,
-        plain(values[header.places.get(column)?.[0] ?? -1] ?? ''),
-      ]),
-    ) as Cells;
-    const shortOrExact = values.length <= lastPlace ? 'short' : 'exact';
-    rows.push({
-      row,
-      cells,
-      fit: filled > header.width ? 'long' : shortOrExact,
-    });
   }
-  return rows;
+  return lines;
 };

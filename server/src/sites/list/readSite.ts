@@ -6,8 +6,10 @@ import {
   phoneField,
 } from '@drug-test-ordering/contract';
 import type { Service, Site } from '@drug-test-ordering/contract';
+import { LRUCache } from 'lru-cache';
 import type { ZodType } from 'zod';
 import { parseHours } from '../hours/parseHours';
+import type { HoursReading } from '../hours/parseHours';
 import { findZip } from '../zipCodes';
 import type { Cells, Column } from './columns';
 import { locate, readZip } from './locate';
@@ -63,8 +65,15 @@ const readPhone = (cell: string, warn: Warn): string | null => {
   return phone || null;
 };
 
+// A network's sites share few timetables, so they can share the readings too.
+const hoursReadings = new LRUCache<string, HoursReading>({
+  maxSize: 50_000,
+  sizeCalculation: (_reading, cell) => cell.length + 1,
+  memoMethod: parseHours,
+});
+
 const readHours = (cell: string, warn: Warn): Site['hours'] => {
-  const { hours, doubt } = parseHours(cell);
+  const { hours, doubt } = hoursReadings.memo(cell);
   if (doubt) {
     const extent = hours ? 'partly unknown' : 'unknown';
     warn(`The hours ${quoted(cell)} are left ${extent}: ${doubt}.`);

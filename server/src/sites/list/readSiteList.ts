@@ -3,7 +3,7 @@ import type { Site, SiteImport } from '@drug-test-ordering/contract';
 import { EXPECTED_COLUMNS } from './columns';
 import { UnusableRow, quoted, unusableFile } from './notes';
 import { readHeader } from './readHeader';
-import { readRows } from './readRows';
+import { readLines, underHeader } from './readRows';
 import { readSite } from './readSite';
 
 /** How many rows are read before other requests get their turn. */
@@ -25,14 +25,16 @@ export const readSiteList = async (file: Buffer): Promise<SiteList> => {
   };
   const rowById = new Map<string, number>();
 
-  for (const [index, each] of (await readRows(file, header)).entries()) {
+  for (const [index, line] of (await readLines(file, header)).entries()) {
     if (index % ROWS_PER_TURN === 0) {
       await nextTurn();
     }
-    const { row } = each;
+    const { row } = line;
     const warnings: SiteImport['warnings'] = [];
     try {
-      const site = readSite(each, reason => warnings.push({ row, reason }));
+      const site = readSite(underHeader(line, header), reason =>
+        warnings.push({ row, reason }),
+      );
       const firstRow = rowById.get(site.id);
       if (firstRow) {
         throw new UnusableRow(
