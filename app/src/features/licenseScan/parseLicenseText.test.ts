@@ -81,6 +81,9 @@ describe('the name', () => {
     ['1ss 01/02/2022 / LI / JOHN', 'JOHN LI'],
     ['SAMPLE / USA / JOHN TX', 'JOHN SAMPLE'],
     ['SAMPLE, JOHN A', 'JOHN A SAMPLE'],
+    ['~ GREEN / SAMPLE, HALIE C', 'HALIE C SAMPLE'],
+    ['1 SAMPLE / 2 JOHN Cc', 'JOHN C SAMPLE'],
+    ['ges: GREEN / JOHN PAUL', null],
     ['1 SAMPLE / 2 OMARC', 'OMAR C SAMPLE'],
     ['1 SAMPLE / 2 KAYLEIGH', 'KAYLEIGH SAMPLE'],
     ['1 SAMPLE', null],
@@ -144,9 +147,12 @@ describe('the number', () => {
     ['Maryland', 'Customer identifier / 1-125-551-366-357', 'I125551366357'],
     ['Tennessee', 'ono 641716540 00803/04/1980', '641716540'],
     ['California', 'DL 01234567', null],
+    ['Virginia', 'Customer number / 183006161', null],
   ])('in %s, %s is %s', (state, number, licenseNumber) => {
     const header = `${state} / DRIVER LICENSE`;
-    expect(parseCard({ header, number }).licenseNumber).toBe(licenseNumber);
+    expect(parseCard({ header, number, city: '' }).licenseNumber).toBe(
+      licenseNumber,
+    );
   });
 
   test.each(['5 DD 87654321', '03041980'])('is not taken from %s', footer => {

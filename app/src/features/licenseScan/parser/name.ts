@@ -142,7 +142,7 @@ const findParts = (
   );
   const labelled = placed.filter(row => row.role && row.capitals).at(-1);
   if (labelled) {
-    return fromOneLabel(labelled, rows, hints);
+    return fromOneLabel(labelled, placed, hints);
   }
   return street === undefined ? undefined : fromPlace(placed, street, hints);
 };

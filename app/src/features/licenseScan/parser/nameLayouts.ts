@@ -103,10 +103,11 @@ const standsAlone = (
   row: NameRow,
   { state }: NameHints,
 ): boolean =>
-  (row.words.includes(',') && FAMILY_COMMA_GIVEN.test(state ?? '')) ||
-  ((given.length > 1 || row.words.includes(',')) &&
-    isGivenName(given[0]) &&
-    !isGivenName(family[0]));
+  row.words.slice(0, -1).includes(',')
+    ? FAMILY_COMMA_GIVEN.test(state ?? '') ||
+      given.length > 1 ||
+      !isGivenName(family[0])
+    : given.length > 1 && isGivenName(given[0]) && !isGivenName(family[0]);
 
 export const fromUnlabelledRows = (
   upper: NameRow,

@@ -17,6 +17,8 @@ export type NameRow = {
 
 // A short word before a date is that date's label, however it was read.
 const DATE_FIELD = /^\W*\w{1,4}\W*;{8}/;
+// Likewise a short word before the colour of eyes or hair.
+const COLOUR_FIELD = /[a-z]{2}\W+(?:BROWN|GREEN|BLUE|BLACK|GRAY|HAZEL)$/;
 const SUFFIX = /^(?:JR|SR|IV|[I1l|]{2,3})$/i;
 const TWO_LETTER_NAMES =
   /^(?:LI|LE|LU|LY|LO|WU|NG|HO|HU|HA|HE|VU|VO|YU|YI|XU|MA|DO|KO|SU)$/;
@@ -45,6 +47,8 @@ const splitIntoWords = (text: string): string[] =>
     .replace(/ ?- ?/g, '-')
     .replace(/(?<=\p{Lu}{3})(JR|SR|III|(?<!I|SK)II)\b/gu, ' $1')
     .replace(/\b([A-HJ-Z])(JR|SR|III?)$/, '$1 $2')
+    // An initial whose small form looks the same is often read twice.
+    .replace(/ (Cc|Oo|Pp|Ss|Vv|Ww|Xx|Zz)$/, doubled => doubled.slice(0, -1))
     .replace(/,/g, ' , ')
     .split(/[ .]+/)
     .map(word =>
@@ -104,9 +108,10 @@ export const findNameRows = (lines: string[]): NameRow[] => {
       waiting = [...new Set([...waiting, role])];
       continue;
     }
-    const name = DATE_FIELD.test(value)
-      ? undefined
-      : readValue(value, role !== undefined);
+    const name =
+      DATE_FIELD.test(value) || (!role && COLOUR_FIELD.test(value))
+        ? undefined
+        : readValue(value, role !== undefined);
     if (name) {
       rows.push({ ...name, line, role: role ?? waiting[0] });
     }

@@ -2,6 +2,7 @@ import { isGivenName } from './givenNames';
 
 // Letters that turn one name into another (PAUL, PAULA) and so may be no initial.
 const NAME_ENDINGS = /[AEIOUYHSN]$|CK$|(.)\1$/;
+const LONGEST_SHORT_NAME = 5;
 const LONGEST_USUAL_NAME = 10;
 
 const RUN_TOGETHER = [
@@ -64,21 +65,17 @@ export const separateGivenNames = (
     return sure ?? [word];
   }
   const likely = cuts.filter(
-    cut =>
-      cut.every(part => part.length >= 4 && part.length <= 8) &&
-      cut.some(isGivenName),
+    ([first, rest]) =>
+      isGivenName(first) &&
+      first.length >= 4 &&
+      rest.length >= 4 &&
+      rest.length <= 8,
   );
   if (tooLong && likely.length === 1) {
     return likely[0];
   }
-  const doubtful =
-    tooLong ||
-    likely.length > 0 ||
-    cuts.some(
-      ([first, rest]) =>
-        first.length >= 4 && rest.length === 1 && isGivenName(first),
-    );
-  return spacesLost && doubtful ? undefined : [word];
+  // Most drivers have a middle name, so one long unknown word is likely two.
+  return spacesLost && word.length > LONGEST_SHORT_NAME ? undefined : [word];
 };
 
 /** The first name in a legible signature, which shows where that name ends. */

@@ -7,7 +7,7 @@ import { asDigits, asLetters } from './lookalikes';
 const FORMATS: Record<StateCode, string> = {
   AL: '#7 #8',
   AK: '#7 / #6',
-  AZ: 'D#8 B#8 / @#8 #9',
+  AZ: 'D#8 B#8 / @#8',
   AR: '#9 / #8',
   CA: '@#7',
   CO: '#9 / @#6 @@#5',
@@ -16,21 +16,21 @@ const FORMATS: Record<StateCode, string> = {
   DC: '#7 / #8 #9',
   FL: '%#12',
   GA: '#9',
-  HI: 'H#8 / @#8 #9',
-  ID: '@@#6@ / #9',
+  HI: 'H#8 / @#8',
+  ID: '@@#6@',
   IL: '%#11',
   IN: '#10 / @#9',
-  IA: '#3@@#4 / #9',
-  KS: 'K#8 / @#8 #9',
-  KY: '%#8 / @#9 #9',
+  IA: '#3@@#4',
+  KS: 'K#8 / @#8',
+  KY: '%#8 / @#9',
   LA: '#9',
   ME: '#7 / #7@ #8',
   MD: '%#12 MD#11',
-  MA: 'S#8 SA#7 / @#8 @@#7 #9',
+  MA: 'S#8 SA#7 / @#8 @@#7',
   MI: '%#12',
   MN: '@#12',
   MS: '#9',
-  MO: '@#9 #3@#6 / @#8 @#7 @#6 #9 #9@ #8@@',
+  MO: '@#9 #3@#6 / @#8 @#7 @#6 #9@ #8@@',
   MT: '#13 @3#10 / #9 @#8 #14',
   NE: '@#8 / @#7',
   NV: '#10 / #12 X#8',
@@ -39,9 +39,9 @@ const FORMATS: Record<StateCode, string> = {
   NM: '#9 / #8',
   NY: '#9',
   NC: '#12 / #7 #8',
-  ND: '%@@#6 / #9',
+  ND: '%@@#6',
   OH: '@@#6 / #8',
-  OK: '@#9 / #9',
+  OK: '@#9',
   OR: '#7 @#6 / #6 @#7',
   PA: '#8',
   RI: '#7 #8 / V#6',
@@ -51,7 +51,7 @@ const FORMATS: Record<StateCode, string> = {
   TX: '#8',
   UT: '#9 / #6 #7 #8 #10',
   VT: '#8 #7A',
-  VA: '@#8 / #9',
+  VA: '@#8',
   WA: 'WDL?9 %@6#3?? / %@5#3?? %@4#3?? %@3#3??',
   WV: '@#6 / #7 @@#5',
   WI: '%#13',
@@ -96,8 +96,8 @@ const fillSlot = (character: string, slot: string): string | undefined => {
     case '%':
       return (character === 'l' ? 'I' : letter).match(/[A-Z]/)?.[0];
     case '@':
-      // A zero could be D, O or Q, and a small l could be I or L.
-      return /[0l]/.test(character) ? undefined : letter.match(/[A-Z]/)?.[0];
+      // A zero could be D, O or Q, and a bare stroke I, L or T.
+      return /[01l|]/.test(character) ? undefined : letter.match(/[A-Z]/)?.[0];
     default:
       return letter === slot || asDigits(slot) === asDigits(character)
         ? slot
