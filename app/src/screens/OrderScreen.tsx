@@ -1,7 +1,8 @@
 import { isCancellable } from '@drug-test-ordering/contract';
 import Send from 'lucide-react-native/icons/send';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useOrder } from '../features/orders/useOrder';
 import type { ScreenProps } from '../shared/routes';
 import { Button } from '../shared/ui/Button';
@@ -29,6 +30,12 @@ export const OrderScreen = ({ navigation, route }: ScreenProps<'Order'>) => {
   const { query, order } = useOrder(orderId, { live: true });
   const isOnline = useIsOnline();
   const [isCancelling, setCancelling] = useState(false);
+  const body = useRef<KeyboardAwareScrollViewRef>(null);
+
+  // A new stage is told at the top.
+  useEffect(() => {
+    body.current?.scrollTo({ y: 0 });
+  }, [order?.status]);
 
   if (!order) {
     return (
@@ -44,7 +51,7 @@ export const OrderScreen = ({ navigation, route }: ScreenProps<'Order'>) => {
       title={t('detail.title', { number: order.number })}
       onBack={navigation.goBack}
     >
-      <PageBody>
+      <PageBody ref={body}>
         <StaleNotice query={query} />
         <SampleOrderNote order={order} />
         <OrderProgressCard order={order} />

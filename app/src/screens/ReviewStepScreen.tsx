@@ -19,6 +19,7 @@ import { PageFooter } from '../shared/ui/PageFooter';
 import { QueryFallback } from '../shared/ui/QueryFallback';
 import { Section } from '../shared/ui/Section';
 import { useIsOnline } from '../shared/useIsOnline';
+import { useSettledValue } from '../shared/useSettledValue';
 import { DriverFacts } from '../widgets/order/DriverFacts';
 import { FactCard } from '../widgets/order/FactCard';
 import { TestFacts } from '../widgets/order/TestFacts';
@@ -30,6 +31,9 @@ import { SiteSummary } from '../widgets/sites/SiteSummary';
 import { PriceLine } from '../widgets/wizard/PriceLine';
 import { StepPage } from '../widgets/wizard/StepPage';
 
+// Pay lies where Continue was, so the second tap of a double tap must find it off.
+const DOUBLE_TAP_MS = 500;
+
 export const ReviewStepScreen = ({ navigation }: ScreenProps<'Review'>) => {
   const { t } = useTranslation(['payment', 'orders', 'ordering']);
   const { draft } = useDraft();
@@ -37,7 +41,9 @@ export const ReviewStepScreen = ({ navigation }: ScreenProps<'Review'>) => {
   const { query: cards, card, choose } = useChosenCard();
   const isOnline = useIsOnline();
   const body = useRef<KeyboardAwareScrollViewRef>(null);
-  const product = productFor(useProducts().data, draft);
+  const isArmed = useSettledValue(true, DOUBLE_TAP_MS, false);
+  const products = useProducts();
+  const product = productFor(products.data, draft);
   const purchase = toPurchase(draft, product);
   const problem = state.phase === 'editing' ? state.problem : undefined;
   const isPaying = state.phase !== 'editing';
@@ -59,7 +65,11 @@ export const ReviewStepScreen = ({ navigation }: ScreenProps<'Review'>) => {
     return (
       <StepPage step="review">
         <PageBody>
-          <Notice tone="warning" message={t('ordering:review.incomplete')} />
+          {products.data ? (
+            <Notice tone="warning" message={t('ordering:review.incomplete')} />
+          ) : (
+            <QueryFallback query={products} />
+          )}
         </PageBody>
       </StepPage>
     );
@@ -125,7 +135,7 @@ export const ReviewStepScreen = ({ navigation }: ScreenProps<'Review'>) => {
             icon={Lock}
             label={t('pay', { price: formatPrice(purchase.priceCents) })}
             busy={isPaying}
-            disabled={!isOnline || !card}
+            disabled={!isOnline || !card || !isArmed}
             onPress={() => card && pay({ ...purchase, cardId: card.id }, draft)}
           />
         )}

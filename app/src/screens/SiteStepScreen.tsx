@@ -47,7 +47,7 @@ export const SiteStepScreen = ({ navigation }: ScreenProps<'Site'>) => {
             void locate();
           }}
         />
-        {observed && <Notice message={t('observedOnly')} />}
+        {observed && results && <Notice message={t('observedOnly')} />}
         {locationProblem && (
           <EmptyState
             icon={MapPinOff}

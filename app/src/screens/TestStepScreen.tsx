@@ -43,6 +43,7 @@ export const TestStepScreen = ({ navigation }: ScreenProps<'Test'>) => {
   const goOn = () => {
     setStopped(!draft.reason);
     if (draft.reason) {
+      change({ isBegun: true });
       navigation.navigate('Driver');
     } else {
       body.current?.scrollToEnd();

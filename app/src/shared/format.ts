@@ -14,7 +14,8 @@ const inLocalTime = (options: Intl.DateTimeFormatOptions) => {
     const formatter =
       byOffset.get(offset) ?? new Intl.DateTimeFormat('en-US', options);
     byOffset.set(offset, formatter);
-    return formatter.format(new Date(instant));
+    // A line may break between the date and the time, but not inside either.
+    return formatter.format(new Date(instant)).replace(/\s(?!\d+:)/g, '\u00A0');
   };
 };
 

@@ -1,3 +1,4 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type SignInRoutes = {
@@ -12,7 +13,8 @@ type ForOrder = { orderId: string };
 export type MainRoutes = {
   Tabs: undefined;
   /** `resume` reopens the order whose payment was interrupted. */
-  NewOrder: { resume: boolean } | undefined;
+  NewOrder:
+    ({ resume: boolean } & NavigatorScreenParams<WizardRoutes>) | undefined;
   Billing: undefined;
   Order: ForOrder;
   Passport: ForOrder;

@@ -26,6 +26,8 @@ export type OrderDraft = {
   mode: Mode;
   kind: TestKind;
   reason?: Reason;
+  /** Set on leaving the first step. Before that, any details are only remembered ones. */
+  isBegun?: boolean;
   subject: Subject;
   /** One set each, so that switching neither loses text nor mixes two people. */
   drivers?: Partial<Record<Subject, Partial<DriverDetails>>>;

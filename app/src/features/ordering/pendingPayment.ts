@@ -7,7 +7,8 @@ import { fetchPaymentState } from '../payment/settlePayment';
 import { storedValue } from '../session/storedValue';
 import type { OrderDraft } from './orderDraft';
 
-const POLL_MS = 3000;
+// "None" is asked again too: the request may still have been on its way.
+const POLL_MS = { pending: 3000, none: 15_000, paid: false } as const;
 
 export type PendingPayment = {
   key: string;
@@ -37,8 +38,7 @@ export const useInterruptedPayment = () => {
           }
         : skipToken,
     gcTime: 0,
-    // "None" is asked again too: the request may still have been on its way.
-    refetchInterval: ({ state }) => state.data?.state !== 'paid' && POLL_MS,
+    refetchInterval: ({ state }) => POLL_MS[state.data?.state ?? 'pending'],
   });
   return payment && isFocused
     ? {

@@ -29,6 +29,9 @@ export const useRememberedDetails = (): void => {
     const own = remembered?.drivers.find(({ subject }) => subject === 'self');
     const self = draft.drivers?.self ?? (own ? driverAsTyped(own) : { email });
     change({
+      // An employer's next order is likely for an employee again.
+      subject:
+        (!draft.isBegun && remembered?.drivers[0]?.subject) || draft.subject,
       drivers: { ...draft.drivers, self },
       employer: draft.employer ?? remembered?.lastEmployer ?? undefined,
     });

@@ -5,10 +5,10 @@ import type { Tone } from '../../shared/theme';
 export const STATUS_TONES: Record<OrderStatus, Tone> = {
   ordered: 'quiet',
   passport_ready: 'accent',
-  collected: 'violet',
-  at_lab: 'violet',
+  collected: 'ink',
+  at_lab: 'ink',
   // Not green: the chip must not suggest an outcome.
-  result_ready: 'ink',
+  result_ready: 'violet',
   cancelled: 'danger',
 };
 

@@ -7,7 +7,7 @@ import { forgetCancelledPassport } from '../documents/savedPassport';
 import { findListedOrder, updateListedOrder } from './orderLists';
 
 const QUICK_POLL_MS = 1000;
-const POLL_MS = 5000;
+const POLL_MS = 3000;
 
 export const orderKey = (orderId: string) => ['order', orderId];
 

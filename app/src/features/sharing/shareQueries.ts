@@ -11,7 +11,7 @@ import { useNow } from '../../shared/useNow';
 import { getJson, http, postJson } from '../api/http';
 
 const QUICK_POLL_MS = 1000;
-const POLL_MS = 4000;
+const POLL_MS = 3000;
 
 const sharesKey = (orderId: string) => ['shares', orderId];
 

@@ -1,4 +1,5 @@
 import type { SiteSearch, TestKind } from '@drug-test-ordering/contract';
+import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { locateDevice } from '../../shared/device/location';
 import { getJson } from '../api/http';
@@ -15,7 +16,8 @@ export const useSiteSearch = (
     queryKey: ['location'],
     queryFn: locateDevice,
     networkMode: 'always',
-    enabled: !zip,
+    // Not while the finder lies under Review, where a permission prompt would make no sense.
+    enabled: useIsFocused() && !zip,
     ...SEARCH_OPTIONS,
   });
   const point =

@@ -20,7 +20,8 @@ export const Icon = ({
     <Outline
       color={theme.tones[tone].hue}
       size={size}
-      strokeWidth={bold ? 2.5 : 1.5}
+      // The stroke scales with the icon, so a large one needs a finer line.
+      strokeWidth={bold ? 2.5 : Math.min(1.5, 64 / size)}
     />
   </View>
 );

@@ -19,6 +19,8 @@ type PageBodyProps = {
 export const PageBody = ({ children, ref }: PageBodyProps) => (
   <KeyboardAwareScrollView
     ref={ref}
+    // Lets a keyboard scroll a page that has no controls.
+    tabIndex={0}
     bottomOffset={KEYBOARD_CLEARANCE}
     keyboardShouldPersistTaps="handled"
     contentContainerStyle={styles.content}

@@ -6,6 +6,10 @@ import { Button } from '../../shared/ui/Button';
 import { Row } from '../../shared/ui/layout';
 import { Notice } from '../../shared/ui/Notice';
 
+const STEPS_TO_REVIEW = ['Test', 'Driver', 'Site', 'Review'].map(name => ({
+  name,
+}));
+
 type InterruptedPaymentNoticeProps = { payment: InterruptedPayment };
 
 export const InterruptedPaymentNotice = ({
@@ -29,7 +33,10 @@ export const InterruptedPaymentNotice = ({
       void dismiss();
       navigation.navigate('Order', { orderId: outcome.orderId });
     } else {
-      navigation.navigate('NewOrder', { resume: true });
+      navigation.navigate('NewOrder', {
+        resume: true,
+        state: { routes: STEPS_TO_REVIEW },
+      });
     }
   };
   return (

@@ -21,21 +21,19 @@ export const OrderRow = memo(({ order }: OrderRowProps) => {
     <Line onPress={() => navigation.navigate('Order', { orderId: order.id })}>
       <IconBadge icon={MODE_ICONS[order.mode]} />
       <Fill $gap="tiny">
-        <Row $spread $gap="small">
-          <Txt $variant="row" numberOfLines={2}>
-            {order.driver.fullName}
-          </Txt>
-          <Day $variant="caption" $tone="quiet">
-            {formatDay(order.createdAt)}
-          </Day>
-        </Row>
         <Row $spread $wrap $gap="tiny">
-          <Txt $variant="subtitle" $tone="quiet">
-            {t(`kind.${order.kind}`)}
-            {order.sample && ` · ${t('common:sample')}`}
-          </Txt>
+          <Txt $variant="row">{order.driver.fullName}</Txt>
           <StatusTag status={order.status} />
         </Row>
+        <Txt $variant="subtitle" $tone="quiet">
+          {[
+            t(`kind.${order.kind}`),
+            formatDay(order.createdAt),
+            order.sample && t('common:sample'),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+        </Txt>
       </Fill>
     </Line>
   );
@@ -43,9 +41,4 @@ export const OrderRow = memo(({ order }: OrderRowProps) => {
 
 const Line = styled(Tappable)`
   ${rowShape}
-`;
-
-const Day = styled(Txt)`
-  flex-shrink: 0;
-  max-width: 50%;
 `;

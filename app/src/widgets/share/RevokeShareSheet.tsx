@@ -4,7 +4,7 @@ import { useRevokeShare } from '../../features/sharing/shareQueries';
 import { failureMessage } from '../../shared/ApiFailure';
 import { showToast } from '../../shared/showToast';
 import { ConfirmSheet } from '../../shared/ui/ConfirmSheet';
-import { LargeAddress } from './LargeAddress';
+import { Address } from './Address';
 
 type RevokeShareSheetProps = { share: Share; onClose: () => void };
 
@@ -33,7 +33,7 @@ export const RevokeShareSheet = ({ share, onClose }: RevokeShareSheetProps) => {
         })
       }
     >
-      <LargeAddress address={share.recipientEmail} />
+      <Address large address={share.recipientEmail} />
     </ConfirmSheet>
   );
 };

@@ -8,7 +8,7 @@ import { IconLine } from '../../shared/ui/IconLine';
 import { Notice } from '../../shared/ui/Notice';
 import { Txt } from '../../shared/ui/Txt';
 import { useIsOnline } from '../../shared/useIsOnline';
-import { LargeAddress } from './LargeAddress';
+import { Address } from './Address';
 import { ReleaseLine } from './ReleaseLine';
 import { TypoNotice } from './TypoNotice';
 
@@ -60,7 +60,7 @@ export const SendShareSheet = ({
       onCancel={onClose}
       onConfirm={onSend}
     >
-      <LargeAddress address={recipientEmail} />
+      <Address large address={recipientEmail} />
       {suggestion && !busy && (
         <TypoNotice
           suggestion={suggestion}

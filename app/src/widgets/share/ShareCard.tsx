@@ -1,4 +1,5 @@
 import type { Share } from '@drug-test-ordering/contract';
+import Ban from 'lucide-react-native/icons/ban';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -7,14 +8,17 @@ import MailCheck from 'lucide-react-native/icons/mail-check';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import MailX from 'lucide-react-native/icons/mail-x';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Send from 'lucide-react-native/icons/send';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
 import { formatMoment } from '../../shared/format';
 import { Button } from '../../shared/ui/Button';
 import { IconLine } from '../../shared/ui/IconLine';
 import { Card, Column, Row } from '../../shared/ui/layout';
 import { Tag } from '../../shared/ui/Tag';
 import { Txt } from '../../shared/ui/Txt';
+import { Address } from './Address';
 import { ReleaseLine } from './ReleaseLine';
 
 const STATE_TONES = {
@@ -63,7 +67,7 @@ export const ShareCard = memo(
     return (
       <Card role="listitem">
         <Column $gap="small">
-          <Txt $variant="row">{address}</Txt>
+          <Address address={address} />
           <Row $wrap $gap="small">
             <Tag label={t(`state.${badge}`)} tone={STATE_TONES[badge]} />
             {badge === 'active' && <Txt $variant="label">{timeLeft}</Txt>}
@@ -88,11 +92,11 @@ export const ShareCard = memo(
             <IconLine icon={MessageSquareText} text={share.note} />
           ) : null}
         </Column>
-        <Row $wrap $gap="small">
+        <Actions $wrap $gap="small">
           {isLive && (
             <Button
-              grow
               variant="dangerTinted"
+              icon={Ban}
               label={t('revoke.action')}
               spokenLabel={t('revoke.actionFor', { address })}
               disabled={!canRevoke}
@@ -101,16 +105,20 @@ export const ShareCard = memo(
           )}
           {(!isLive || hasFailed || mail === 'unconfirmed') && (
             <Button
-              grow
               variant="tinted"
+              icon={Send}
               label={t('sendAgain')}
               spokenLabel={t('sendAgainTo', { address })}
               disabled={!canSend}
               onPress={() => onSendAgain(share)}
             />
           )}
-        </Row>
+        </Actions>
       </Card>
     );
   },
 );
+
+const Actions = styled(Row)`
+  justify-content: flex-end;
+`;

@@ -34,7 +34,7 @@ export const ShareComposer = ({
           </Txt>
         </Fill>
       </Row>
-      <Column $gap="tiny">
+      <Column $gap="small">
         <RecipientField recentRecipients={recentRecipients} />
         {order.subject === 'employee' && <ReleaseFields />}
         <FormTextField

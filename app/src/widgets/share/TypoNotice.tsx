@@ -7,7 +7,11 @@ type TypoNoticeProps = { suggestion: string; onAccept: () => void };
 export const TypoNotice = ({ suggestion, onAccept }: TypoNoticeProps) => {
   const { t } = useTranslation('sharing');
   return (
-    <Notice urgent tone="warning" message={t('typo', { address: suggestion })}>
+    <Notice
+      urgent
+      tone="warning"
+      message={t('typo', { domain: suggestion.slice(suggestion.indexOf('@')) })}
+    >
       <Button variant="onTint" label={t('useSuggestion')} onPress={onAccept} />
     </Notice>
   );

@@ -42,14 +42,19 @@ export const ZipSearch = ({
         onSearch(zipField.parse(values.zip));
       }}
     >
-      {({ form }) => (
+      {({ form, values }) => (
         <FormTextField
           onPage
           name="zip"
           icon={MapPin}
           label={t('zip')}
           hint={hint}
-          refusal={isUnknown ? t('unknownZip') : undefined}
+          refusal={
+            isUnknown && zipField.safeParse(values?.zip).data === zip
+              ? t('unknownZip')
+              : undefined
+          }
+          placeholder={t('zipExample')}
           keyboardType="number-pad"
           autoComplete="postal-code"
           onSubmitEditing={form.submit}

@@ -20,7 +20,7 @@ export const DriverFields = ({ subject }: DriverFieldsProps) => {
   // The phone's autofill knows its owner, not an employee.
   const isOwner = subject === 'self';
   return (
-    <Card $gap="tiny">
+    <Card $gap="small">
       <FormTextField
         name={`${driver}.fullName`}
         label={t('driver.fullName')}

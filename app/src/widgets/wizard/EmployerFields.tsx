@@ -7,7 +7,7 @@ export const EmployerFields = () => {
   const { t } = useTranslation('ordering');
   return (
     <Section title={t('employer.title')}>
-      <Card $gap="tiny">
+      <Card $gap="small">
         <FormTextField
           name="employer.name"
           label={t('employer.name')}

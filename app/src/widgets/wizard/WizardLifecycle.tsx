@@ -32,8 +32,7 @@ export const WizardLifecycle = () => {
       title={t('leave')}
       active={
         state.phase === 'editing' &&
-        // Until a reason is chosen, any details are only the remembered ones.
-        draft.reason !== undefined &&
+        draft.isBegun === true &&
         hasTypedText(draft, accountEmail)
       }
     />
