@@ -155,9 +155,17 @@ describe('the number', () => {
     );
   });
 
-  test.each(['5 DD 87654321', '03041980'])('is not taken from %s', footer => {
-    expect(parseCard({ number: '', footer }).licenseNumber).toBeNull();
+  test('is read below the address when a longer number follows it', () => {
+    const footer = 'wow: 87654321 / soo 048505381819486';
+    expect(parseCard({ number: '', footer }).licenseNumber).toBe('87654321');
   });
+
+  test.each(['87654321', '5 DD 87654321', '03041980'])(
+    'is not taken from %s',
+    footer => {
+      expect(parseCard({ number: '', footer }).licenseNumber).toBeNull();
+    },
+  );
 });
 
 test.each([

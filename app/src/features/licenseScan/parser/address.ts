@@ -4,7 +4,7 @@ import { endsWithLabel } from './labels';
 import { DIGIT, asDigits, asLetters, digitCount } from './lookalikes';
 import { stateOfZip } from './zipPrefixes';
 
-export type CityLine = {
+type CityLine = {
   line: number;
   state: StateCode;
   /** The state code and the ZIP agree. */

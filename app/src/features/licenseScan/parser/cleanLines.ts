@@ -18,6 +18,7 @@ const cleanLine = (line: string): string =>
     )
     .replace(/[\u2010-\u2015]/g, '-')
     .replace(/§/g, 'S')
+    .replace(/¥/g, 'Y')
     .replace(/\s+/g, ' ')
     .trim();
 

@@ -35,7 +35,7 @@ const SPELLINGS = {
   ],
 };
 
-export type Label = keyof typeof SPELLINGS;
+type Label = keyof typeof SPELLINGS;
 
 const patternsWith = (ending: string): Record<Label, RegExp> => {
   const pattern = (label: Label): RegExp =>

@@ -95,12 +95,12 @@ const fromOneLabel = (
   rows: NameRow[],
   hints: NameHints,
 ): NameParts | undefined => {
-  // Georgia alone prints field 2 above field 1.
-  const partnerBelow = (row.role === 'family') !== (hints.state === 'GA');
   const others = near(row, rows).filter(other => !other.role);
-  const partner = partnerBelow
-    ? others.find(other => other.line > row.line)
-    : others.filter(other => other.line < row.line).at(-1);
+  const below = others.find(other => other.line > row.line);
+  const above = others.filter(other => other.line < row.line).at(-1);
+  const usual = row.role === 'family' ? below : above;
+  // Georgia alone may print field 2 above field 1.
+  const partner = hints.state === 'GA' ? (below ?? above) : usual;
   if (row.role === 'family') {
     return partner ? fromTwoRows(row, partner) : fromOneRow(row, hints);
   }

@@ -2,7 +2,7 @@ import { isGivenName } from './givenNames';
 
 // Letters that turn one name into another (PAUL, PAULA) and so may be no initial.
 const NAME_ENDINGS = /[AEIOUYHSN]$|CK$|(.)\1$/;
-const LONGEST_SHORT_NAME = 5;
+const LONGEST_SHORT_NAME = 6;
 const LONGEST_USUAL_NAME = 10;
 
 const RUN_TOGETHER = [

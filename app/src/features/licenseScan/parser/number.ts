@@ -72,15 +72,18 @@ const placeScorer = (
     if (gap <= LABEL_REACH) {
       return gap <= 1 ? 2 : 1;
     }
+    // Below the address, a number is more often the document's own, unless a
+    // longer one further down fills that part.
+    const longerFollows = lines
+      .slice(line + 1)
+      .some(later => (later.match(/\d{10,}/)?.[0].length ?? 0) > text.length);
+    const suspect =
+      line > street && !longerFollows && !PRINTS_NUMBER_LOW.test(state ?? '');
     return tally(
       [labelLines.some(label => !awaitsValue(label)), -1],
       [line < street, 0.5],
       [line === street, -2],
-      // Below the address, bare digits are more often the document's own number.
-      [
-        line > street && !PRINTS_NUMBER_LOW.test(state ?? ''),
-        /^\d+$/.test(text) ? -1.5 : -0.5,
-      ],
+      [suspect, /^\d+$/.test(text) ? -1.5 : -0.5],
     );
   };
 };

@@ -63,7 +63,7 @@ const FORMATS: Record<StateCode, string> = {
   VI: '/ @#9 @#12 #9 #10',
 };
 
-export type NumberFormat = { slots: string; current: boolean };
+type NumberFormat = { slots: string; current: boolean };
 
 const expand = (list: string, current: boolean): NumberFormat[] =>
   (list.match(/\S+/g) ?? []).map(format => ({

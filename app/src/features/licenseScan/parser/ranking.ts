@@ -1,4 +1,4 @@
-export type Scored<Value> = { value: Value; score: number };
+type Scored<Value> = { value: Value; score: number };
 
 /** The best value, unless it is weak or a different one comes too close. */
 export const clearWinner = <Value>(
