@@ -20,7 +20,7 @@ const megabytes = bytes => `${(bytes / 1e6).toFixed(2)} MB`;
 
 const bundle = async platform => {
   const folder = fromRoot(`app/build/${platform}`);
-  const script = join(folder, 'index.js');
+  const script = join(folder, 'index.bundle');
   await rm(folder, { recursive: true, force: true });
   await mkdir(folder, { recursive: true });
   await run(process.execPath, [

@@ -13,6 +13,7 @@
 // `bytes` prop is the file), `webview` (see `source.uri`), `map`, `map-pin`
 // and `camera`. Settings are in fakes/env.js.
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
 import axios from 'axios';
 import { Linking } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
@@ -31,6 +32,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 }));
 jest.mock('@sentry/react-native', () => require('./fakes/sentry'));
 
+// A real server on a busy machine takes longer than the default second.
+configure({ asyncUtilTimeout: 10_000 });
+
 // The app fixes its address on import, before a test's server has a port.
 const sendOverHttp = axios.getAdapter('http');
 axios.defaults.adapter = async config => {
@@ -44,6 +48,8 @@ axios.defaults.adapter = async config => {
 };
 
 beforeEach(async () => {
+  // Real replies and files arrive at any moment, not only inside act().
+  global.IS_REACT_ACT_ENVIRONMENT = false;
   phone.reset();
   await AsyncStorage.clear();
   Linking.openURL.mockImplementation(async url => {

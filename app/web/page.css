@@ -22,39 +22,38 @@
   font-display: swap;
 }
 
-html,
-body {
+html {
+  display: grid;
+  place-items: center;
   height: 100%;
-  margin: 0;
-}
-
-body {
-  display: flex;
-  align-items: center;
-  justify-content: center;
   overflow: hidden;
   background: #e8e7f2;
 }
 
-#root {
-  position: relative;
-  display: flex;
+/* Containment keeps sheets, which are fixed to the body, inside the column. */
+body {
   width: 100%;
   height: 100%;
-  overflow: hidden;
+  margin: 0;
+  contain: strict;
   background: #f7f6fb;
+}
+
+#root {
+  display: flex;
+  height: 100%;
 }
 
 /* On a desktop, a column the size of a phone. */
 @media (min-width: 560px) {
-  #root {
+  body {
     width: 410px;
   }
 }
 
 @media (min-width: 560px) and (min-height: 640px) {
-  #root {
-    height: min(880px, 100% - 32px);
+  body {
+    height: min(880px, 100vh - 32px);
     border-radius: 28px;
   }
 }

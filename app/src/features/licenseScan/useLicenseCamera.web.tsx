@@ -60,5 +60,5 @@ const FILL = {
   position: 'absolute',
   width: '100%',
   height: '100%',
-  objectFit: 'cover',
+  objectFit: 'contain',
 } as const;

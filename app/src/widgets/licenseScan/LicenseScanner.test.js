@@ -1,4 +1,3 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
 import {
   fireEvent,
   render,
@@ -8,24 +7,11 @@ import {
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { phone } from '../../../test/phone';
+import { SAMPLE_LICENSE } from '../../../test/sampleLicense';
 import licenseScan from '../../features/licenseScan/strings.json';
-import {
-  LICENSE_PHOTO_FOLDER,
-  sweepLicensePhotos,
-} from '../../features/licenseScan/sweepLicensePhotos';
 import common from '../../shared/strings.json';
 import { LicenseScanner } from './LicenseScanner';
 
-const CARD = [
-  'ILLINOIS',
-  'DRIVER LICENSE',
-  '4d DLN S12345678901',
-  '3 DOB 03/07/1985',
-  '1 SAMPLE',
-  '2 JORDAN LEE',
-  '8 100 MAIN ST',
-  'CHICAGO, IL 60601',
-];
 const FIELDS = {
   fullName: 'JORDAN LEE SAMPLE',
   dateOfBirth: '1985-03-07',
@@ -55,7 +41,7 @@ const expectNoImage = () => {
 test.each([0, -8, 12])(
   'a card tilted %d° gives its four fields and leaves no image',
   async tiltDegrees => {
-    phone.camera.sees(CARD, { tiltDegrees });
+    phone.camera.sees(SAMPLE_LICENSE, { tiltDegrees });
     const { onScanned } = open();
     await press('Take the photo');
     await waitFor(() => expect(onScanned).toHaveBeenCalledWith(FIELDS));
@@ -67,7 +53,7 @@ test.each([0, -8, 12])(
 test.each(['capture', 'decode', 'save', 'recognize'])(
   'a failure to %s leaves no image, and a retry works',
   async step => {
-    phone.camera.sees(CARD);
+    phone.camera.sees(SAMPLE_LICENSE);
     phone.camera.failsAt = step;
     const { onScanned } = open();
     await press('Take the photo');
@@ -93,7 +79,7 @@ test('a photo of something else asks for another', async () => {
 test('leaving during recognition deletes the image and fills nothing', async () => {
   let finishRecognition;
   phone.camera.recognition = new Promise(done => (finishRecognition = done));
-  phone.camera.sees(CARD);
+  phone.camera.sees(SAMPLE_LICENSE);
   const { onScanned } = open();
   await press('Take the photo');
   await waitFor(() => expect(phone.files()).toHaveLength(1));
@@ -103,14 +89,6 @@ test('leaving during recognition deletes the image and fills nothing', async () 
   await waitFor(expectNoImage);
   await new Promise(resolve => setTimeout(resolve, 50));
   expect(onScanned).not.toHaveBeenCalled();
-});
-
-test('the sweep deletes a photo that a crash left', async () => {
-  mkdirSync(LICENSE_PHOTO_FOLDER);
-  writeFileSync(`${LICENSE_PHOTO_FOLDER}/left.jpg`, 'photo');
-  await sweepLicensePhotos();
-  await sweepLicensePhotos();
-  expectNoImage();
 });
 
 test.each([

@@ -44,8 +44,8 @@ const CardOutline = styled.View`
   width: 88%;
   max-width: 420px;
   aspect-ratio: ${CARD_ASPECT};
-  border-width: 2px;
-  border-color: ${theme.tones.inverse.hue};
+  border-width: 3px;
+  border-color: ${theme.colors.focus};
   border-radius: ${theme.space.section}px;
 `;
 
