@@ -24,8 +24,8 @@ export default [
     rules: { 'no-undef': 'off', 'no-void': 'off' },
   },
   {
-    files: ['server/**', 'bench/**', 'scripts/**'],
-    rules: { 'no-bitwise': 'off' },
+    ignores: ['app/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off' },
   },
   forbid(['app/src/**'], notServer),
   ...LAYERS.slice(1).map((layer, index) =>

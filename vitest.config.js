@@ -1,17 +1,25 @@
 import { defineConfig } from 'vitest/config';
 
-// `--mode postgres` runs the server's tests on PostgreSQL, and adds those that need it.
+const MODES = {
+  // The default needs nothing installed: the server runs on its embedded database.
+  test: {
+    include: ['{contract,server,scripts}/**/*.test.{js,ts}'],
+    exclude: ['**/*.{postgres,package}.test.js'],
+  },
+  postgres: {
+    include: ['server/**/*.test.{js,ts}'],
+    exclude: ['**/*.package.test.js'],
+    globalSetup: 'testing/clusterSetup.js',
+  },
+  // Downloads dependencies, as a user's install would.
+  package: { include: ['server/**/*.package.test.js'] },
+};
+
 export default defineConfig(({ mode }) => ({
   test: {
-    ...(mode === 'postgres'
-      ? {
-          include: ['server/**/*.test.{js,ts}'],
-          globalSetup: 'testing/clusterSetup.js',
-        }
-      : {
-          include: ['{contract,server,scripts}/**/*.test.{js,ts}'],
-          exclude: ['**/*.postgres.test.js'],
-        }),
+    ...MODES[mode],
+    // Files spend most of their time waiting on their server.
+    maxWorkers: 3,
     testTimeout: 120_000,
     hookTimeout: 150_000,
     expect: { poll: { timeout: 30_000 } },

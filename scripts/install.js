@@ -8,5 +8,7 @@ const install = existsSync('node_modules') ? 'install --no-save' : 'ci';
 
 await whenChanged('node_modules/.installed', ['package-lock.json'], () =>
   // No dependency needs its install script, and the build is a step of its own.
-  execSync(`npm ${install} --include=dev --ignore-scripts --loglevel=error`, { stdio: 'inherit' }),
+  execSync(`npm ${install} --include=dev --ignore-scripts --loglevel=error`, {
+    stdio: 'inherit',
+  }),
 );

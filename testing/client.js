@@ -209,3 +209,22 @@ export const createClient = (url, mail) => {
       new Date(ok(await admin.post('/sandbox/clock', { advanceSeconds })).now),
   };
 };
+
+/** Runs `send(index)` that many times at once. */
+export const inParallel = (count, send) =>
+  Promise.all(Array.from({ length: count }, (_, index) => send(index)));
+
+/** For example `{201: 20, 429: 10}`. */
+export const countStatuses = replies =>
+  replies.reduce(
+    (counts, { status }) => ({
+      ...counts,
+      [status]: (counts[status] ?? 0) + 1,
+    }),
+    {},
+  );
+
+// In seconds, for advanceClock.
+export const MINUTE = 60;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;

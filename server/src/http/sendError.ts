@@ -73,6 +73,10 @@ export const sendError = (
       'request failed',
     );
   }
+  if (code === 'too_large') {
+    // Fastify would hang up, and a client still uploading would see a broken pipe instead of this reply.
+    reply.removeHeader('connection');
+  }
   if (retry) {
     reply.header(
       'retry-after',

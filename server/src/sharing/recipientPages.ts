@@ -7,7 +7,7 @@ import type { ShareFacts } from './liveShares';
 
 const sendDocumentPage = pageSender({
   icon: 'document',
-  style: `blockquote{padding:16px 20px;border-radius:24px;background:${PALETTE.field};white-space:pre-wrap}code{font-size:12px}`,
+  style: `blockquote{padding:16px 20px;border-radius:24px;background:${PALETTE.field};white-space:pre-wrap}code{display:block;font-size:12px}dt{font-size:13px;color:${PALETTE.muted}}dd{font-weight:600}`,
 });
 
 export const sendSharePage = (
@@ -16,21 +16,21 @@ export const sendSharePage = (
 ): FastifyReply =>
   sendDocumentPage(reply, {
     title: 'A test result was shared with you',
-    body: html`<p><small>From</small><br /><b>${share.senderEmail}</b></p>
+    body: html`<dl>
+        <dt>From</dt>
+        <dd>${share.senderEmail}</dd>
+      </dl>
       ${share.note && html`<blockquote>${share.note}</blockquote>`}
-      <p>
-        <small>This link works until</small><br /><b
-          >${formatInstant(share.expiresAt, share.timezone)}</b
-        >
-      </p>
+      <dl>
+        <dt>This link works until</dt>
+        <dd>${formatInstant(share.expiresAt, share.timezone)}</dd>
+      </dl>
       <form method="post">
         <button class="main">View</button>
         <button name="action" value="download">Download</button>
       </form>
-      <small
-        >This PDF is confidential. The sender sees when it is opened.</small
-      >
-      <small>SHA-256 <code>${share.documentSha256}</code></small>`,
+      <small>Confidential. The sender sees when you open it.</small>
+      <small>SHA-256 of the PDF<code>${share.documentSha256}</code></small>`,
   });
 
 const sendClockPage = pageSender({ icon: 'clock' });

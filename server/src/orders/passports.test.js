@@ -1,0 +1,99 @@
+import { expect, test } from 'vitest';
+import { MINUTE, newEmail, ok, request } from '../../../testing/client.js';
+import { useProduct } from '../../../testing/useProduct.js';
+import { readPdf } from '../pdf/fixtures/readPdf.js';
+
+const product = useProduct(() => ({
+  env: { LAB_NAME: 'Example Toxicology', MRO_NAME: 'Example Review Office' },
+}));
+
+const passportUrl = async (user, order) =>
+  ok(await user.get(`/orders/${order.id}/passport`)).url;
+const mailing = async (user, order) =>
+  ok(await user.get(`/orders/${order.id}`)).passport;
+
+test("the driver's mail carries the same PDF that the app opens", async () => {
+  const user = await product.signIn();
+  const email = newEmail('driver');
+  const order = await user.order({
+    driver: { email, fullName: 'Sam <b>Sample</b>' },
+  });
+  const message = await product.mail.next(email);
+  const pdf = await request('GET', await passportUrl(user, order));
+
+  expect(order.events.map(event => event.status)).toEqual([
+    'ordered',
+    'passport_ready',
+  ]);
+  expect(message.attachments).toMatchObject([
+    {
+      contentType: 'application/pdf',
+      filename: `${order.number}-passport.pdf`,
+    },
+  ]);
+  expect(message.attachments[0].content.equals(pdf.bytes)).toBe(true);
+  expect(message.text).toMatch(/photo ID/);
+  expect(message.html).not.toContain('<b>');
+  const { text } = await readPdf(pdf.bytes);
+  for (const fact of [
+    order.number,
+    'Example Toxicology',
+    'Example Review Office',
+  ]) {
+    expect(text).toContain(fact);
+  }
+});
+
+test('a failed mail is retried three times, and the passport opens whatever happens', async () => {
+  const user = await product.signIn();
+  const [lucky, unlucky] = [newEmail('driver'), newEmail('driver')];
+  product.mail.misbehave(lucky, 451, 550, 451);
+  product.mail.misbehave(unlucky, 451, 451, 451, 451);
+  const sent = await user.order({ driver: { email: lucky } });
+  const failed = await user.order({ driver: { email: unlucky } });
+
+  await expect
+    .poll(() => mailing(user, sent))
+    .toEqual({
+      emailedTo: lucky,
+      emailedAt: expect.any(String),
+      emailFailed: false,
+    });
+  await expect
+    .poll(() => mailing(user, failed))
+    .toEqual({ emailedTo: unlucky, emailedAt: null, emailFailed: true });
+  expect([
+    product.mail.attemptsTo(lucky),
+    product.mail.attemptsTo(unlucky),
+  ]).toEqual([4, 4]);
+  expect((await request('GET', await passportUrl(user, failed))).status).toBe(
+    200,
+  );
+});
+
+test('a signed URL lasts 15 minutes and cannot be altered', async () => {
+  const user = await product.signIn();
+  const order = await user.order();
+  const url = await passportUrl(user, order);
+  const [payload] = new URL(url).searchParams.get('grant').split('.');
+  const claims = JSON.parse(Buffer.from(payload, 'base64url'));
+  const extended = Buffer.from(
+    JSON.stringify({ ...claims, until: claims.until + 1 }),
+  ).toString('base64url');
+  for (const altered of [
+    url.replace(payload, extended),
+    url.slice(0, -1),
+    url.split('?')[0],
+    url.replace(order.number, 'DT-OTHER'),
+  ]) {
+    expect((await request('GET', altered)).status).toBe(403);
+  }
+
+  await product.advanceClock(14.5 * MINUTE);
+  expect((await request('GET', url)).status).toBe(200);
+  await product.advanceClock(0.5 * MINUTE);
+  expect((await request('GET', url)).status).toBe(410);
+  expect((await request('GET', await passportUrl(user, order))).status).toBe(
+    200,
+  );
+});

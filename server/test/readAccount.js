@@ -1,0 +1,33 @@
+import { createHash } from 'node:crypto';
+import { ok, request } from '../../testing/client.js';
+
+export const hashOf = bytes => createHash('sha256').update(bytes).digest('hex');
+
+/** All that a user can read of their account, with each PDF as its hash. */
+export const readAccount = async user => {
+  const read = async path => ok(await user.get(path));
+  const readDocument = async path => {
+    const { status, body } = await user.get(path);
+    return status === 200
+      ? {
+          outcome: body.outcome ?? null,
+          sha256: hashOf((await request('GET', body.url)).bytes),
+        }
+      : null;
+  };
+  const orders = [];
+  for (const { id } of (await read('/orders')).orders) {
+    orders.push({
+      detail: await read(`/orders/${id}`),
+      passportPdf: await readDocument(`/orders/${id}/passport`),
+      resultPdf: await readDocument(`/orders/${id}/result`),
+      shares: (await read(`/orders/${id}/shares`)).shares,
+    });
+  }
+  return {
+    me: await read('/me'),
+    ...(await read('/drivers')),
+    ...(await read('/cards')),
+    orders,
+  };
+};
