@@ -40,7 +40,8 @@ test('sign-in and account', async ({ app, look, product }) => {
   await look('account', 'Visa •••• 4242');
   await app.press('Sign out');
   await look('account-sign-out', 'Sign out?');
-  await app.confirm('Stay signed in');
+  await app.page.touchscreen.tap(160, 40);
+  await expect(app.sheet()).toHaveCount(0);
   await app.press('Delete account');
   await look('account-delete', 'Delete your account?');
   await app.confirm('Keep account');
@@ -186,7 +187,8 @@ test('composing a share', async ({ app, look, user }) => {
   await app.openShare();
   await look('share-empty', 'Not shared with anyone yet');
   await app.fill({
-    "Recipient's email": 'safety.and.compliance@fleet.example.cmo',
+    "Recipient's email":
+      'driver.safety.and.compliance.office@fleet.example.cmo',
     'Note (optional)': 'For the driver file, as we agreed on the phone.',
   });
   await look('share-typo', /^Did you mean/);

@@ -203,7 +203,6 @@ test('a refused mail shows as failed and can be sent again', async ({
 
 test('a revoke that does not get through says that the link may be live', async ({
   app,
-  product,
   user,
 }) => {
   const order = await startSharing(app, user);

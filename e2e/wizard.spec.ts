@@ -71,10 +71,12 @@ test('going back keeps what was typed, and leaving asks first', async ({
   await app.sees('No orders yet');
 });
 
-test('a site is dropped when the test changes to one that it cannot do', async ({
+test('a site is dropped when the test changes to one that it cannot do, and a double tap on Continue does not pay', async ({
   app,
+  product,
   user,
 }) => {
+  await product.addCard(user.email);
   await app.launchAs(user);
   await app.reachReview({ site: 'Sample Patient Lab' });
   const changeReason = async reason => {
@@ -88,7 +90,7 @@ test('a site is dropped when the test changes to one that it cannot do', async (
 
   await changeReason('Random');
   await app.sees('Chosen: Sample Patient Lab');
-  await app.press('Continue');
+  await app.button('Continue').dblclick({ delay: 40 });
   await app.sees(/random test must go at once/);
 
   await changeReason('Return-to-duty');
@@ -96,6 +98,7 @@ test('a site is dropped when the test changes to one that it cannot do', async (
   await app.chooseSite();
   await app.sees(/require this collection to be directly observed/);
   await app.sees(/Clearinghouse. This app does not report it/);
+  expect(await user.charges()).toEqual([]);
 });
 
 test('an employer picks an earlier driver, and the company is remembered', async ({

@@ -63,7 +63,7 @@ export const inspect = async (page, name) => {
     const viewport = page.viewportSize();
     for (const size of [{ width: 390, height: 844 }, viewport]) {
       await page.setViewportSize(size);
-      await page.waitForTimeout(500);
+      await page.waitForTimeout(1000);
       await page.screenshot({
         path: join(process.env.SCREENS_DIR, `${size.width}`, `${name}.png`),
       });

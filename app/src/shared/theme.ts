@@ -25,7 +25,6 @@ export const theme = {
     card: '#FFFFFF',
     field: '#F1F0F9',
     fill: '#E8E7F2',
-    idle: '#C7C6D9',
     focus: '#38A3FF',
     clear: 'transparent',
   },
@@ -47,6 +46,8 @@ export const theme = {
   space: { tiny: 4, small: 8, edge: 12, section: 16, card: 20 },
   radius: { card: 28, control: 24 },
   size: { target: 44, control: 48, row: 72, icon: 24, contentWidth: 640 },
+  /** Beyond double size, the header and footer would leave no room between them. */
+  largestTextScale: 2,
   fadeMs: 180,
 } as const;
 

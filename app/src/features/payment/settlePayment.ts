@@ -10,7 +10,7 @@ import { currentToken } from '../session/sessionStore';
 
 const PAUSES_BEFORE_RETRY_MS = [1000, 2000];
 
-export type PaymentOutcome =
+type PaymentOutcome =
   | { state: 'paid'; orderId: string; order?: OrderDetail }
   /** Nothing was charged. */
   | { state: 'refused'; refusal: ErrorReply }

@@ -33,6 +33,7 @@ export const InputPill = ({
       <Input
         aria-label={label}
         aria-invalid={invalid}
+        maxFontSizeMultiplier={theme.largestTextScale}
         placeholderTextColor={theme.tones.quiet.text}
         {...input}
         onFocus={event => {

@@ -17,6 +17,7 @@ import { limitMessage } from '../../features/sharing/shareStatus';
 import { formatMoment } from '../../shared/format';
 import { checkVisibleFields } from '../../shared/forms';
 import { showToast } from '../../shared/showToast';
+import { theme } from '../../shared/theme';
 import { Button } from '../../shared/ui/Button';
 import { LeaveGuard } from '../../shared/ui/LeaveGuard';
 import { Notice } from '../../shared/ui/Notice';
@@ -68,7 +69,11 @@ export const ShareDesk = ({ order }: ShareDeskProps) => {
           form.restart();
         }
         showToast(t('created', { when: formatMoment(expiresAt) }));
-        body.current?.scrollTo({ y: historyTop.current });
+        // Once the new share is laid out, bring it into view.
+        setTimeout(
+          () => body.current?.scrollTo({ y: historyTop.current }),
+          theme.fadeMs,
+        );
       },
     });
 

@@ -1,6 +1,5 @@
 import { zipField } from '@drug-test-ordering/contract';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
@@ -46,7 +45,6 @@ export const ZipSearch = ({
         <FormTextField
           onPage
           name="zip"
-          icon={MapPin}
           label={t('zip')}
           hint={hint}
           refusal={
