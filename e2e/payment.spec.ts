@@ -22,7 +22,8 @@ const addCardOnBillingPage = async (app, name) => {
   await expect(
     billing.getByRole('button', { name: `Remove ${name}` }),
   ).toBeVisible();
-  await app.press('Done');
+  // The second tap lands on Pay.
+  await app.button('Done').dblclick({ delay: 40 });
 };
 
 test('check 6: a card added on the billing page is there on return', async ({

@@ -259,3 +259,38 @@ test('offline, shares are listed but cannot be sent or revoked', async ({
   await expect(app.button('Send link')).toBeDisabled();
   await expect(app.button(/^Revoke the link/)).toBeDisabled();
 });
+
+test('on a small phone, a finger can scroll a long confirmation to its buttons', async ({
+  app,
+  context,
+  page,
+  user,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await startSharing(app, user);
+  await app.fill({
+    "Recipient's email": 'hr@example.com',
+    'Note (optional)': 'A long note.\n'.repeat(20),
+  });
+  await app.press('Send link');
+  await expect(app.button('Send')).toBeEnabled();
+  await expect(app.button('Send')).not.toBeInViewport();
+
+  const screen = await context.newCDPSession(page);
+  const touch = (type, ...heights) =>
+    screen.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: heights.map(y => ({ x: 160, y })),
+    });
+  await expect(async () => {
+    await touch('touchStart', 500);
+    for (let y = 480; y > 150; y -= 30) {
+      await touch('touchMove', y);
+    }
+    await touch('touchEnd');
+    await expect(app.button('Send')).toBeInViewport({
+      ratio: 1,
+      timeout: 1000,
+    });
+  }).toPass({ timeout: 15_000 });
+});

@@ -1,4 +1,4 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useRef } from 'react';
@@ -19,7 +19,6 @@ import { PageFooter } from '../shared/ui/PageFooter';
 import { QueryFallback } from '../shared/ui/QueryFallback';
 import { Section } from '../shared/ui/Section';
 import { useIsOnline } from '../shared/useIsOnline';
-import { useSettledValue } from '../shared/useSettledValue';
 import { DriverFacts } from '../widgets/order/DriverFacts';
 import { FactCard } from '../widgets/order/FactCard';
 import { TestFacts } from '../widgets/order/TestFacts';
@@ -31,9 +30,6 @@ import { SiteSummary } from '../widgets/sites/SiteSummary';
 import { PriceLine } from '../widgets/wizard/PriceLine';
 import { StepPage } from '../widgets/wizard/StepPage';
 
-// Pay lies where Continue was, so the second tap of a double tap must find it off.
-const DOUBLE_TAP_MS = 500;
-
 export const ReviewStepScreen = ({ navigation }: ScreenProps<'Review'>) => {
   const { t } = useTranslation(['payment', 'orders', 'ordering']);
   const { draft } = useDraft();
@@ -41,7 +37,7 @@ export const ReviewStepScreen = ({ navigation }: ScreenProps<'Review'>) => {
   const { query: cards, card, choose } = useChosenCard();
   const isOnline = useIsOnline();
   const body = useRef<KeyboardAwareScrollViewRef>(null);
-  const isArmed = useSettledValue(true, DOUBLE_TAP_MS, false);
+  const isFocused = useIsFocused();
   const products = useProducts();
   const product = productFor(products.data, draft);
   const purchase = toPurchase(draft, product);
@@ -132,10 +128,13 @@ export const ReviewStepScreen = ({ navigation }: ScreenProps<'Review'>) => {
           />
         ) : (
           <Button
+            // Pay lies where Continue and the billing page's Done were, so it re-arms at each arrival.
+            key={String(isFocused)}
+            final
             icon={Lock}
             label={t('pay', { price: formatPrice(purchase.priceCents) })}
             busy={isPaying}
-            disabled={!isOnline || !card || !isArmed}
+            disabled={!isOnline || !card}
             onPress={() => card && pay({ ...purchase, cardId: card.id }, draft)}
           />
         )}

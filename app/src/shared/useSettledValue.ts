@@ -8,8 +8,11 @@ export const useSettledValue = <Value>(
 ): Value => {
   const [settled, setSettled] = useState(initial);
   useEffect(() => {
+    if (Object.is(value, settled)) {
+      return;
+    }
     const timer = setTimeout(() => setSettled(value), delayMs);
     return () => clearTimeout(timer);
-  }, [value, delayMs]);
+  }, [value, settled, delayMs]);
   return settled;
 };

@@ -23,6 +23,7 @@ const DISABLED_LOOK = { fill: theme.colors.fill, tone: 'quiet' } as const;
 
 // Long enough that a fast reply shows no spinner.
 const SPINNER_DELAY_MS = 250;
+const DOUBLE_TAP_MS = 500;
 
 type ButtonProps = {
   label: string;
@@ -33,6 +34,8 @@ type ButtonProps = {
   spokenLabel?: string;
   disabled?: boolean;
   busy?: boolean;
+  /** Can't be undone, so it ignores the second half of the double tap that revealed it. */
+  final?: boolean;
   /** Shares a row with other buttons. */
   grow?: boolean;
 };
@@ -45,15 +48,17 @@ export const Button = ({
   spokenLabel,
   disabled = false,
   busy = false,
+  final,
   grow,
 }: ButtonProps) => {
   const showsSpinner = useSettledValue(busy, SPINNER_DELAY_MS) && busy;
+  const isArmed = useSettledValue(true, DOUBLE_TAP_MS, !final);
   const { fill, tone } = disabled ? DISABLED_LOOK : LOOKS[variant];
   return (
     <Pill
       aria-label={spokenLabel ?? label}
       aria-busy={busy}
-      disabled={disabled || busy}
+      disabled={disabled || busy || !isArmed}
       onPress={() => onPress()}
       $fill={variant === 'plain' ? LOOKS.plain.fill : fill}
       $grow={grow}

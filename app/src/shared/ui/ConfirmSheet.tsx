@@ -48,6 +48,7 @@ export const ConfirmSheet = ({
       />
       <Button
         grow
+        final
         variant={destructive ? 'danger' : 'primary'}
         label={confirmLabel}
         busy={busy}
