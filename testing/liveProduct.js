@@ -5,7 +5,7 @@ import { startProduct } from './product.js';
 export const LIVE_URL = 'https://tests.example.com';
 
 /** One site in Dallas that offers everything. */
-const ONE_SITE_CSV = [
+export const ONE_SITE_CSV = [
   'id,name,address,city,state,zip,latitude,longitude,hours,drug,breath_alcohol,observed',
   'S-1,Example Clinic,1 Example St,Dallas,TX,75201,32.7876,-96.7994,24/7,yes,yes,yes',
 ].join('\n');
