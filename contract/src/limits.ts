@@ -11,7 +11,7 @@ export const LIMITS = {
   sitesPerSearch: 30,
   ordersPerPage: 30,
   feedOrdersPerPage: 100,
-  driversListed: 500,
+  driversListed: 100,
   cardsListed: 50,
   documentUrlMinutes: 15,
   resultBytes: 10 * 1024 * 1024,

@@ -74,9 +74,16 @@ const savedDriverSchema = driverDetailsSchema.extend({
 });
 export type SavedDriver = z.infer<typeof savedDriverSchema>;
 
+/** Words of a driver's name, in any order, case or accents. */
+const nameSearchField = paragraphField(LIMITS.nameLength).optional();
+
+export const driverQuerySchema = z.object({ q: nameSearchField });
+
 export const driverListSchema = z.object({
   /** Most recently ordered for first. */
   drivers: z.array(savedDriverSchema),
+  /** From the user's latest test of their own. */
+  ownDriver: savedDriverSchema.nullable(),
   /** From the latest order that named one. */
   lastEmployer: employerSchema.nullable(),
 });
@@ -147,8 +154,7 @@ export const cursorField = z
 
 export const orderQuerySchema = z.object({
   status: z.enum(ORDER_STATUSES).optional(),
-  /** Words of the driver's name, in any order, case or accents. */
-  q: paragraphField(LIMITS.nameLength).optional(),
+  q: nameSearchField,
   cursor: cursorField.optional(),
 });
 export type OrderQuery = z.infer<typeof orderQuerySchema>;

@@ -56,6 +56,7 @@ CREATE TABLE "drivers" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_user_id" uuid NOT NULL,
 	"full_name" text NOT NULL,
+	"search_key" text NOT NULL,
 	"date_of_birth" date NOT NULL,
 	"license_state" text NOT NULL,
 	"license_number" text NOT NULL,
@@ -206,6 +207,7 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE UNIQUE INDEX "payments_user_id_idempotency_key_index" ON "payments" USING btree ("user_id","idempotency_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "drivers_owner_user_id_license_state_license_number_index" ON "drivers" USING btree ("owner_user_id","license_state","license_number");--> statement-breakpoint
 CREATE INDEX "drivers_owner_user_id_last_ordered_at_index" ON "drivers" USING btree ("owner_user_id","last_ordered_at");--> statement-breakpoint
+CREATE INDEX "drivers_own" ON "drivers" USING btree ("owner_user_id","last_ordered_at") WHERE "drivers"."subject" = 'self';--> statement-breakpoint
 CREATE INDEX "orders_user_id_position_driver_search_key_index" ON "orders" USING btree ("user_id","position","driver_search_key");--> statement-breakpoint
 CREATE INDEX "orders_user_id_status_position_index" ON "orders" USING btree ("user_id","status","position");--> statement-breakpoint
 CREATE INDEX "orders_with_employer" ON "orders" USING btree ("user_id","position") WHERE "orders"."employer" is not null;--> statement-breakpoint

@@ -55,7 +55,11 @@ try {
   };
   await product.process().stop();
   // Older versions of psql do not know the \restrict lines.
-  const dump = postgresTool('pg_dump', ['--no-owner', cluster.url])
+  const dump = postgresTool('pg_dump', [
+    '--no-owner',
+    '--exclude-table-data=pgboss.instance',
+    cluster.url,
+  ])
     .toString()
     .replace(/^\\(un)?restrict .*$/gm, '');
   writeFileSync(`server/test/releases/${version}.sql`, dump);

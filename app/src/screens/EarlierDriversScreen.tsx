@@ -6,7 +6,6 @@ import styled from 'styled-components/native';
 import { driverAsTyped } from '../features/ordering/orderDraft';
 import { useDraft } from '../features/ordering/useDraft';
 import { useDrivers } from '../features/ordering/useDrivers';
-import { matchesName } from '../features/orders/orderLists';
 import type { ScreenProps } from '../shared/routes';
 import { theme } from '../shared/theme';
 import { CardList } from '../shared/ui/CardList';
@@ -14,7 +13,9 @@ import { EmptyState } from '../shared/ui/EmptyState';
 import { Gutter } from '../shared/ui/layout';
 import { ListRow } from '../shared/ui/ListRow';
 import { Page } from '../shared/ui/Page';
+import { QueryFallback } from '../shared/ui/QueryFallback';
 import { SearchField } from '../shared/ui/SearchField';
+import { useSettledSearch } from '../shared/useSettledSearch';
 
 export const EarlierDriversScreen = ({
   navigation,
@@ -22,7 +23,7 @@ export const EarlierDriversScreen = ({
   const { t } = useTranslation('ordering');
   const { change, draft } = useDraft();
   const [search, setSearch] = useState('');
-  const drivers = useDrivers().data?.drivers ?? [];
+  const query = useDrivers(useSettledSearch(search));
   return (
     <Page title={t('driver.earlier')} onBack={navigation.goBack}>
       <SearchBar>
@@ -33,9 +34,13 @@ export const EarlierDriversScreen = ({
         />
       </SearchBar>
       <CardList
-        items={drivers.filter(({ fullName }) => matchesName(fullName, search))}
+        items={query.data?.drivers ?? []}
         ListEmptyComponent={
-          <EmptyState icon={SearchX} title={t('earlier.none')} />
+          query.data ? (
+            <EmptyState icon={SearchX} title={t('earlier.none')} />
+          ) : (
+            <QueryFallback query={query} />
+          )
         }
         renderRow={driver => (
           <ListRow

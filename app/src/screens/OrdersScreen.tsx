@@ -17,14 +17,12 @@ import { QueryFallback } from '../shared/ui/QueryFallback';
 import { ShimmerRows } from '../shared/ui/ShimmerRows';
 import { StaleNotice } from '../shared/ui/StaleNotice';
 import { useIsOnline } from '../shared/useIsOnline';
-import { useSettledValue } from '../shared/useSettledValue';
+import { useSettledSearch } from '../shared/useSettledSearch';
 import { InterruptedPaymentNotice } from '../widgets/orders/InterruptedPaymentNotice';
 import { NoOrders } from '../widgets/orders/NoOrders';
 import { OrderFilters } from '../widgets/orders/OrderFilters';
 import { OrderRow } from '../widgets/orders/OrderRow';
 import { SavedPassportShortcut } from '../widgets/orders/SavedPassportShortcut';
-
-const TYPING_PAUSE_MS = 250;
 
 const renderRow = (order: Order) => <OrderRow order={order} />;
 
@@ -36,7 +34,7 @@ export const OrdersScreen = () => {
   const [search, setSearch] = useState('');
   const [status, setStatus] = useState<OrderStatus>();
   const [isPulled, setPulled] = useState(false);
-  const q = useSettledValue(search.trim(), TYPING_PAUSE_MS);
+  const q = useSettledSearch(search);
   const filter = useMemo(() => ({ status, q }), [status, q]);
   const { query, orders } = useOrderList(filter);
   const interrupted = useInterruptedPayment();

@@ -67,7 +67,9 @@ test('a sandbox with no settings has an inbox, keeps its data and secrets, and t
       code: message.text.match(/\d{6}/)[0],
     }),
   );
-  expect(statSync(join(DATA_DIR, 'secrets.json')).mode.toString(8)).toMatch(/600$/);
+  expect(statSync(join(DATA_DIR, 'secrets.json')).mode.toString(8)).toMatch(
+    /600$/,
+  );
 
   const second = await spawnCli(['serve', '--sandbox'], {
     ...env,

@@ -1,4 +1,4 @@
-import { pino } from 'pino';
+import pino from 'pino';
 import type { Logger } from 'pino';
 
 /**
@@ -25,12 +25,16 @@ const describeError = (error: unknown, depth = 0): object => {
 };
 
 export const createLog = (level: string): Logger =>
-  pino({
-    level,
-    serializers: {
-      err: error => describeError(error),
-      // URLs hold tokens and locations.
-      req: request => ({ method: request.method }),
-      res: reply => ({ status: reply.statusCode }),
+  pino(
+    {
+      level,
+      serializers: {
+        err: error => describeError(error),
+        // URLs hold tokens and locations.
+        req: request => ({ method: request.method }),
+        res: reply => ({ status: reply.statusCode }),
+      },
     },
-  });
+    // Batches lines under load, and flushes at exit.
+    pino.destination({ sync: false }),
+  );

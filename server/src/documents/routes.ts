@@ -8,7 +8,7 @@ import type { Database } from '../db/database';
 import { pageSender } from '../http/page';
 import type { Routes } from '../http/Routes';
 import { passportDocumentId, resultDocumentId } from '../orders/orderDocuments';
-import { liveShareById } from '../sharing/liveShares';
+import { liveDocumentByShareId } from '../sharing/liveShares';
 import { sendExpiryPage } from '../sharing/recipientPages';
 import { loadDocument } from './documentStore';
 import { readGrant } from './grants';
@@ -21,7 +21,8 @@ const DOCUMENT_ID: Record<
 > = {
   passport: passportDocumentId,
   result: resultDocumentId,
-  share: async (db, id, now) => (await liveShareById(db, id, now))?.documentId,
+  share: async (db, id, now) =>
+    (await liveDocumentByShareId(db, id, now))?.documentId,
 };
 
 const sendPage = pageSender({ icon: 'clock' });

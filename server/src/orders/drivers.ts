@@ -1,8 +1,10 @@
-import { LIMITS } from '@drug-test-ordering/contract';
+import { LIMITS, searchKey } from '@drug-test-ordering/contract';
 import type { DriverList } from '@drug-test-ordering/contract';
 import { and, desc, eq, isNotNull } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import type { Purchase } from './checkPurchase';
+import { matchesName } from './matchesName';
 import { drivers, orders } from './schema';
 
 /** A license identifies a driver; the latest order's details replace the earlier ones. */
@@ -12,7 +14,12 @@ export const rememberDriver = async (
   { driver, subject }: Purchase,
   now: Date,
 ): Promise<void> => {
-  const details = { ...driver, subject, lastOrderedAt: now };
+  const details = {
+    ...driver,
+    searchKey: searchKey(driver.fullName),
+    subject,
+    lastOrderedAt: now,
+  };
   await tx
     .insert(drivers)
     .values({ ownerUserId, ...details })
@@ -29,6 +36,7 @@ export const rememberDriver = async (
 export const listDrivers = async (
   db: Database,
   userId: string,
+  typed: string | undefined,
 ): Promise<DriverList> => {
   const {
     id,
@@ -39,7 +47,7 @@ export const listDrivers = async (
     email,
     subject,
   } = drivers;
-  const [saved, [latest]] = await Promise.all([
+  const latestDrivers = (count: number, which: SQL | undefined) =>
     db
       .select({
         id,
@@ -51,9 +59,12 @@ export const listDrivers = async (
         subject,
       })
       .from(drivers)
-      .where(eq(drivers.ownerUserId, userId))
+      .where(and(eq(drivers.ownerUserId, userId), which))
       .orderBy(desc(drivers.lastOrderedAt))
-      .limit(LIMITS.driversListed),
+      .limit(count);
+  const [matching, [own], [latest]] = await Promise.all([
+    latestDrivers(LIMITS.driversListed, matchesName(drivers.searchKey, typed)),
+    latestDrivers(1, eq(drivers.subject, 'self')),
     db
       .select({ employer: orders.employer })
       .from(orders)
@@ -61,5 +72,9 @@ export const listDrivers = async (
       .orderBy(desc(orders.position))
       .limit(1),
   ]);
-  return { drivers: saved, lastEmployer: latest?.employer ?? null };
+  return {
+    drivers: matching,
+    ownDriver: own ?? null,
+    lastEmployer: latest?.employer ?? null,
+  };
 };

@@ -70,6 +70,7 @@ test('an order takes the driver as typed, and remembers them and the employer', 
         id: expect.any(String),
       },
     ],
+    ownDriver: expect.objectContaining({ fullName: 'Zoë Renamed' }),
     lastEmployer: EMPLOYER,
   });
   expect(ok(await user.get(`/orders/${order.id}`)).driver).toEqual(clean);
@@ -148,4 +149,28 @@ test('search ignores case, accents, punctuation and word order, and combines wit
   expect(await names({ q: '' })).toHaveLength(2);
   expect(await names({ status: 'passport_ready' })).toEqual([DRIVER.fullName]);
   expect(await names({ status: 'collected', q: 'sam' })).toEqual([]);
+});
+
+test('past the latest hundred, a driver is found by search and the user is still known', async () => {
+  const user = await product.signIn();
+  await user.order({ driver: { fullName: 'Zoë First' } });
+  const purchase = await user.purchase({
+    subject: 'employee',
+    employer: EMPLOYER,
+  });
+  await inParallel(100, index =>
+    user.pay({
+      ...purchase,
+      driver: { ...purchase.driver, licenseNumber: `E${index}` },
+    }),
+  );
+
+  const { drivers, ownDriver } = ok(await user.get('/drivers'));
+  expect(drivers.map(driver => driver.subject)).toEqual(
+    Array(100).fill('employee'),
+  );
+  expect(ownDriver.fullName).toBe('Zoë First');
+  expect(ok(await user.get('/drivers?q=first+zoe')).drivers).toEqual([
+    ownDriver,
+  ]);
 });

@@ -1,21 +1,17 @@
-import {
-  LIMITS,
-  ORDER_STATUSES,
-  searchKey,
-  STAGES,
-} from '@drug-test-ordering/contract';
+import { LIMITS, ORDER_STATUSES, STAGES } from '@drug-test-ordering/contract';
 import type {
   Order,
   OrderDetail,
   OrderPage,
   OrderQuery,
 } from '@drug-test-ordering/contract';
-import { and, desc, eq, inArray, like, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, sql } from 'drizzle-orm';
 import { notFound } from '../core/ApiError';
 import type { Services } from '../core/Services';
 import { preparedOnce } from '../db/database';
 import type { Database } from '../db/database';
 import { countLiveShares } from '../sharing/listShares';
+import { matchesName } from './matchesName';
 import { orders, passports, statusEvents } from './schema';
 import type { OrderRow } from './schema';
 
@@ -99,24 +95,30 @@ export const listOrders = async (
   userId: string,
   { status, q, cursor }: OrderQuery,
 ): Promise<OrderPage> => {
-  // A search key holds only letters and digits, so it has no LIKE wildcard to escape.
-  const words = searchKey(q ?? '').match(/\S+/g) ?? [];
-  if (q && words.length === 0) {
-    return { orders: [], nextCursor: null };
-  }
-  const rows = await db
-    .select()
+  // The index alone answers this, so a search that matches little reads few rows.
+  const positions = db
+    .select({ position: orders.position })
     .from(orders)
     .where(
       and(
         eq(orders.userId, userId),
         status && eq(orders.status, status),
         cursor ? lt(orders.position, Number(cursor)) : undefined,
-        ...words.map(word => like(orders.driverSearchKey, `%${word}%`)),
+        matchesName(orders.driverSearchKey, q),
       ),
     )
     .orderBy(desc(orders.position))
     .limit(LIMITS.ordersPerPage + 1);
+  const rows = await db
+    .select()
+    .from(orders)
+    .where(
+      and(
+        eq(orders.userId, userId),
+        sql`${orders.position} = any(array${positions})`,
+      ),
+    )
+    .orderBy(desc(orders.position));
   const page = rows.slice(0, LIMITS.ordersPerPage);
   return {
     orders: page.map(toOrder),

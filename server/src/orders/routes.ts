@@ -1,6 +1,7 @@
 import {
   documentLinkSchema,
   driverListSchema,
+  driverQuerySchema,
   orderDetailSchema,
   orderPageSchema,
   orderQuerySchema,
@@ -38,10 +39,11 @@ export const orderRoutes: Routes = (http, services) => {
     {
       schema: {
         summary: 'Drivers from earlier orders',
+        querystring: driverQuerySchema,
         response: { 200: driverListSchema },
       },
     },
-    ({ user }) => listDrivers(db, user.id),
+    ({ user, query }) => listDrivers(db, user.id, query.q),
   );
 
   http.post(

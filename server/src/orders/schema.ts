@@ -44,6 +44,7 @@ export const drivers = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     ownerUserId: ownedByUser(),
     fullName: text().notNull(),
+    searchKey: text().notNull(),
     dateOfBirth: date({ mode: 'string' }).notNull(),
     licenseState: text().notNull(),
     licenseNumber: text().notNull(),
@@ -58,6 +59,9 @@ export const drivers = pgTable(
       table.licenseNumber,
     ),
     index().on(table.ownerUserId, table.lastOrderedAt),
+    index('drivers_own')
+      .on(table.ownerUserId, table.lastOrderedAt)
+      .where(sql`${table.subject} = 'self'`),
   ],
 );
 

@@ -3,7 +3,7 @@ import { html } from '../core/html';
 import { PALETTE } from '../core/palette';
 import { formatInstant } from '../core/time';
 import { pageSender } from '../http/page';
-import type { ShareFacts } from './liveShares';
+import type { SharePage } from './liveShares';
 
 const sendDocumentPage = pageSender({
   icon: 'document',
@@ -12,7 +12,7 @@ const sendDocumentPage = pageSender({
 
 export const sendSharePage = (
   reply: FastifyReply,
-  share: ShareFacts,
+  share: SharePage,
 ): FastifyReply =>
   sendDocumentPage(reply, {
     title: 'A test result was shared with you',

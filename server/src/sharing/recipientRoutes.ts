@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { preparedOnce } from '../db/database';
 import { signDocumentUrl } from '../documents/grants';
 import type { Routes } from '../http/Routes';
-import { liveShareByLink } from './liveShares';
+import { hashOfArrivingToken } from './linkTokens';
+import { livePageByTokenHash, liveShareByTokenHash } from './liveShares';
 import { sendExpiryPage, sendSharePage } from './recipientPages';
 import { shares } from './schema';
 
@@ -45,9 +46,9 @@ export const recipientRoutes: Routes = (http, services) => {
       },
     },
     async (request, reply) => {
-      const share = await liveShareByLink(
+      const share = await livePageByTokenHash(
         db,
-        request.params['*'],
+        hashOfArrivingToken(request.params['*']),
         await clock.now(),
       );
       return share ? sendSharePage(reply, share) : sendExpiryPage(reply);
@@ -65,7 +66,11 @@ export const recipientRoutes: Routes = (http, services) => {
     },
     async (request, reply) => {
       const now = await clock.now();
-      const share = await liveShareByLink(db, request.params['*'], now);
+      const share = await liveShareByTokenHash(
+        db,
+        hashOfArrivingToken(request.params['*']),
+        now,
+      );
       if (!share) {
         return sendExpiryPage(reply);
       }

@@ -2,10 +2,10 @@
 import { formatInstant } from '../core/time';
 import { paragraph, smallPrint } from '../mail/Email';
 import type { Email } from '../mail/Email';
-import type { ShareFacts } from './liveShares';
+import type { MailFacts } from './liveShares';
 
 export const linkEmail = (
-  { recipientEmail, senderEmail, note, expiresAt, timezone }: ShareFacts,
+  { recipientEmail, senderEmail, note, expiresAt, timezone }: MailFacts,
   url: string,
 ): Email => ({
   to: recipientEmail,
@@ -33,7 +33,7 @@ export const replacedEmail = ({
   createdAt,
   timezone,
   orderNumber,
-}: ShareFacts): Email => ({
+}: MailFacts): Email => ({
   to: recipientEmail,
   replyTo: senderEmail,
   subject: 'A test result shared with you was replaced',

@@ -4,7 +4,7 @@ import type { JobQueue } from '../jobs/JobQueue';
 import { NOTICE_RETRIES } from '../mail/runMailJob';
 import type { MailJob } from '../mail/runMailJob';
 import { newLinkToken } from './linkTokens';
-import { liveShareById, selectShareFacts } from './liveShares';
+import { liveMailFactsByShareId, mailFactsOfShare } from './liveShares';
 import { shares, shareTokens } from './schema';
 import { linkEmail, replacedEmail } from './shareEmails';
 
@@ -28,7 +28,7 @@ const stopSending = async (db: Database, id: string): Promise<void> => {
 export const shareMail: MailJob = {
   retries: 3,
   async compose({ db, clock, settings }, id) {
-    const share = await liveShareById(db, id, await clock.now());
+    const share = await liveMailFactsByShareId(db, id, await clock.now());
     const { token, tokenHash } = newLinkToken();
     const isDue =
       share &&
@@ -98,7 +98,7 @@ export const queueReplacementNotices = async (
 export const resultReplacedMail: MailJob = {
   retries: NOTICE_RETRIES,
   async compose({ db }, id) {
-    const [share] = await selectShareFacts(db).where(eq(shares.id, id));
+    const [share] = await mailFactsOfShare(db).execute({ key: id });
     return share && !share.revokedAt && share.mailsMaybeOut > 0
       ? replacedEmail(share)
       : null;

@@ -1,6 +1,6 @@
 import type { Share } from '@drug-test-ordering/contract';
 
-type Endings = {
+export type Endings = {
   revokedAt: Date | null;
   expiresAt: Date;
   supersededAt: Date | null;

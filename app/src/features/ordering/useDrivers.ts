@@ -1,15 +1,16 @@
 import type { DriverList } from '@drug-test-ordering/contract';
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useProfile } from '../account/accountQueries';
 import { getJson } from '../api/http';
 import { driverAsTyped } from './orderDraft';
 import { useDraft } from './useDraft';
 
-export const useDrivers = () =>
+export const useDrivers = (search = '') =>
   useQuery({
-    queryKey: ['drivers'],
-    queryFn: () => getJson<DriverList>('/drivers'),
+    queryKey: ['drivers', search],
+    queryFn: () => getJson<DriverList>('/drivers', { q: search || undefined }),
+    placeholderData: keepPreviousData,
     // Loaded once per wizard.
     gcTime: 0,
     staleTime: Infinity,
@@ -26,7 +27,7 @@ export const useRememberedDetails = (): void => {
       return;
     }
     isDone.current = true;
-    const own = remembered?.drivers.find(({ subject }) => subject === 'self');
+    const own = remembered?.ownDriver;
     const self = draft.drivers?.self ?? (own ? driverAsTyped(own) : { email });
     change({
       // An employer's next order is likely for an employee again.

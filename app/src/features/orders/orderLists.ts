@@ -26,7 +26,7 @@ const EVERY_LIST = {
 export const rowsOf = (list: OrderPages | undefined): Order[] | undefined =>
   list?.pages.flatMap(page => page.orders);
 
-export const matchesName = (name: string, search: string): boolean =>
+const matchesName = (name: string, search: string): boolean =>
   searchKey(search)
     .split(/\s+/)
     .every(word => searchKey(name).includes(word));
