@@ -1,7 +1,7 @@
 import { WEEKDAYS } from './sites';
 import type { Site, Span, Weekday, WeeklyHours } from './sites';
 
-export type OpenState = 'open' | 'closed' | 'unknown';
+type OpenState = 'open' | 'closed' | 'unknown';
 
 const formatters = new Map<string, Intl.DateTimeFormat>();
 

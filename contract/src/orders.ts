@@ -72,7 +72,6 @@ const savedDriverSchema = driverDetailsSchema.extend({
   /** Whether the latest order for this driver was the user's own test. */
   subject: z.enum(SUBJECTS),
 });
-export type SavedDriver = z.infer<typeof savedDriverSchema>;
 
 /** Words of a driver's name, in any order, case or accents. */
 const nameSearchField = paragraphField(LIMITS.nameLength).optional();

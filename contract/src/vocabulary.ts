@@ -33,7 +33,6 @@ export const STAGES = [
   'at_lab',
   'result_ready',
 ] as const;
-export type Stage = (typeof STAGES)[number];
 
 export const ORDER_STATUSES = [...STAGES, 'cancelled'] as const;
 export type OrderStatus = (typeof ORDER_STATUSES)[number];

@@ -66,7 +66,6 @@ export const sandboxSettingsSchema = z.object({
   LAB_NAME: common.LAB_NAME.default('Sample Laboratory'),
   MRO_NAME: common.MRO_NAME.default('Sample Medical Review Office'),
 });
-export type SandboxSettings = z.infer<typeof sandboxSettingsSchema>;
 
 /** What a running server knows, once the sandbox has filled in its defaults. */
 export type Settings = Omit<

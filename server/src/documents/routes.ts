@@ -33,7 +33,7 @@ const sendStalePage = (
 ): FastifyReply =>
   sendPage(reply, {
     status: grant ? 410 : 403,
-    title: 'Open the document again',
+    title: 'This view has timed out',
     body: html`<p>
         For privacy, a document's address works for ${LIMITS.documentUrlMinutes}
         minutes.

@@ -10,7 +10,7 @@ body{min-height:100vh;display:grid;place-items:center;padding:24px 12px;backgrou
 main{width:100%;max-width:460px;padding:28px 24px;border-radius:28px;background:#fff;display:grid;gap:16px}
 header{display:flex;gap:12px;align-items:center;font-size:14px;font-weight:600}
 svg{flex:none;width:48px;padding:12px;border-radius:50%;background:${PALETTE.accentTint};fill:none;stroke:${PALETTE.accent};stroke-width:1.5;stroke-linecap:round;stroke-linejoin:round}
-h1{font-size:24px;line-height:1.25}
+h1{font-size:24px;line-height:1.25;text-wrap:balance}
 small{font-size:13px;color:${PALETTE.muted}}
 form{display:grid;gap:12px}
 button{min-height:48px;padding:0 20px;border:0;border-radius:24px;background:${PALETTE.fill};color:inherit;font:inherit;font-weight:600;cursor:pointer}

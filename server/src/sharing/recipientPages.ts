@@ -41,8 +41,8 @@ export const sendExpiryPage = (reply: FastifyReply): FastifyReply =>
     status: 410,
     title: 'This link has expired.',
     body: html`<p>
-        Ask the sender for a new one. A reply to the email that held the link
-        goes to them.
+        Ask the sender for a new one. You can reach them by replying to the
+        email.
       </p>
       <small
         >To keep results private, a link works for seven days at most.</small

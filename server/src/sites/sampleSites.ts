@@ -44,7 +44,7 @@ const SCATTER_MILES = 0.8;
 const sampleId = (cell: number, index: number): string =>
   `sample-${cell}-${index}`;
 
-export const samplesInCell = (cell: number): Site[] => {
+const samplesInCell = (cell: number): Site[] => {
   const areas = zipsInCell(cell);
   return KINDS.flatMap((kind, index) => {
     const id = sampleId(cell, index);

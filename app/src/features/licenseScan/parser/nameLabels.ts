@@ -5,7 +5,7 @@ import { lettersOf } from './lookalikes';
 export type NameRole = 'family' | 'given';
 
 /** A line, or part of one, with any name label taken off. */
-export type Field = { line: number; role?: NameRole; value: string };
+type Field = { line: number; role?: NameRole; value: string };
 
 const CAPTIONS: [NameRole, string][] = [
   ['family', 'FAMILYNAME'],
