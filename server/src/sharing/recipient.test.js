@@ -259,3 +259,22 @@ test('every dead link gets the same 410, and none of them blocks a live one', as
   ).toEqual({ 410: 300 });
   expect((await openLink(live.link)).bytes).toEqual(live.order.pdf);
 });
+
+test('links opened at the same moment each get their own answer', async () => {
+  const shared = await inParallel(4, index =>
+    sharedResult({ note: `Note ${index}` }),
+  );
+  ok(await shared[0].user.delete(`/shares/${shared[0].share.id}`));
+  await inParallel(80, async turn => {
+    const { link, order, share } = shared[turn % 4];
+    const [page, pdf] = await Promise.all([
+      request('GET', link),
+      openLink(link),
+    ]);
+    const isLive = turn % 4 > 0;
+    expect([
+      page.text.includes(share.note),
+      pdf.bytes.equals(order.pdf),
+    ]).toEqual([isLive, isLive]);
+  });
+});
